@@ -16,12 +16,7 @@ def upgrade() -> None:
         sa.Column("role", sa.Enum("client", "dietitian", name="role", native_enum=False, length=40), nullable=False),
         sa.Column("full_name", sa.String(collation="tr-x-icu"), nullable=False),
         sa.Column(
-            "search_name",
-            sa.String(),
-            sa.Computed(
-                "fold_search_text(full_name)",
-            ),
-            nullable=True,
+            "search_name", sa.String(), sa.Computed("fold_search_text(full_name)", persisted=True), nullable=True
         ),
         sa.Column("photo_name", sa.String(), nullable=True),
         sa.Column("locale", sa.Enum("tr", "en", name="locale", native_enum=False, length=40), nullable=False),
