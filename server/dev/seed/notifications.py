@@ -1,0 +1,5 @@
+from dev.seed.state import SeedState
+
+
+async def seed_notifications(state: SeedState) -> None:
+    pass

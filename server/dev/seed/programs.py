@@ -1,0 +1,5 @@
+from dev.seed.state import SeedState
+
+
+async def seed_programs(state: SeedState) -> None:
+    pass

@@ -1,0 +1,46 @@
+"""The production entry point: `python -m kivam.main`."""
+
+import uvicorn
+from fastapi import FastAPI
+
+from kivam.adapters import Adapters
+from kivam.adapters.code_store import PostgresCodeStore, generate_random_code
+from kivam.adapters.file_storage import DiskFileStorage
+from kivam.adapters.sms import SmtpSmsSender
+from kivam.app import create_app
+from kivam.core.clock import SystemClock
+from kivam.core.database import Database
+from kivam.core.logging import configure_logging
+from kivam.core.settings import Settings
+
+
+def create_production_app() -> FastAPI:
+    configure_logging()
+    settings = Settings()
+    database = Database(settings)
+    adapters = Adapters(
+        clock=SystemClock(),
+        database=database,
+        code_store=PostgresCodeStore(database),
+        generate_code=generate_random_code,
+        sms_sender=SmtpSmsSender(settings),
+        file_storage=DiskFileStorage(settings.file_directory),
+    )
+    return create_app(settings, adapters)
+
+
+def main() -> None:
+    settings = Settings()
+    uvicorn.run(
+        "kivam.main:create_production_app",
+        factory=True,
+        host=settings.host,
+        port=settings.port,
+        workers=settings.worker_count,
+        log_config=None,
+        access_log=False,
+    )
+
+
+if __name__ == "__main__":
+    main()

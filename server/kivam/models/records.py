@@ -1,0 +1,42 @@
+import datetime as dt
+from decimal import Decimal
+from uuid import UUID
+
+from sqlalchemy import Index, UniqueConstraint
+from sqlmodel import Field
+
+from kivam.core.encryption import EncryptedText
+from kivam.models.base import Entity
+
+
+class ClientRecord(Entity, table=True):
+    __tablename__ = "client_records"
+    __table_args__ = (UniqueConstraint("dietitian_id", "client_id"),)
+
+    dietitian_id: UUID = Field(foreign_key="users.id")
+    client_id: UUID = Field(foreign_key="users.id", index=True)
+    has_confirmed_booking: bool = False
+    """Set once the dietitian confirms a request. It reveals the client's phone and allows follow-up bookings."""
+    birth_year: int | None = None
+    height_cm: int | None = None
+    goal: str | None = Field(default=None, sa_type=EncryptedText)
+
+
+class Measurement(Entity, table=True):
+    __tablename__ = "measurements"
+    __table_args__ = (Index(None, "record_id", "date"),)
+
+    record_id: UUID = Field(foreign_key="client_records.id", ondelete="CASCADE")
+    date: dt.date
+    weight_kg: Decimal | None = Field(default=None, max_digits=5, decimal_places=2)
+    waist_cm: Decimal | None = Field(default=None, max_digits=5, decimal_places=2)
+
+
+class Note(Entity, table=True):
+    __tablename__ = "notes"
+    __table_args__ = (Index(None, "record_id", "created_at", "id"),)
+
+    record_id: UUID = Field(foreign_key="client_records.id", ondelete="CASCADE")
+    body: str = Field(sa_type=EncryptedText)
+    created_at: dt.datetime
+    updated_at: dt.datetime

@@ -1,0 +1,3 @@
+from kivam.core.jobs import Job
+
+JOBS: list[Job] = []
