@@ -1,0 +1,72 @@
+"""Slot arithmetic, without I/O. Every interval is half-open."""
+
+from collections.abc import Iterable, Iterator, Sequence
+from datetime import date, datetime, time, timedelta
+from typing import NamedTuple
+
+from kivam.core.clock import combine_in_istanbul, get_istanbul_date
+
+MIN_BOOKING_NOTICE = timedelta(hours=2)
+BOOKING_HORIZON = timedelta(days=30)
+
+
+class WorkingRange(NamedTuple):
+    weekday: int
+    """1 is Monday and 7 is Sunday."""
+    start: time
+    end: time
+
+
+class BusyInterval(NamedTuple):
+    start: datetime
+    end: datetime
+
+
+class Schedule(NamedTuple):
+    slot_minutes: int
+    buffer_minutes: int
+    working_ranges: Sequence[WorkingRange]
+    busy_intervals: Sequence[BusyInterval] = ()
+
+
+def list_bookable_dates(now: datetime) -> list[date]:
+    today = get_istanbul_date(now)
+    return [today + timedelta(days=offset) for offset in range(BOOKING_HORIZON.days + 1)]
+
+
+def generate_day_grid(schedule: Schedule, day: date) -> Iterator[datetime]:
+    """Yield the slot starts of `day` in order, regardless of busy intervals and booking limits."""
+    slot_length = timedelta(minutes=schedule.slot_minutes)
+    step = slot_length + timedelta(minutes=schedule.buffer_minutes)
+    weekday = day.isoweekday()
+    for working_range in sorted(entry for entry in schedule.working_ranges if entry.weekday == weekday):
+        start = combine_in_istanbul(day, working_range.start)
+        last_start = combine_in_istanbul(day, working_range.end) - slot_length
+        while start <= last_start:
+            yield start
+            start += step
+
+
+def generate_candidate_slots(schedule: Schedule, dates: Iterable[date], now: datetime) -> Iterator[datetime]:
+    """Yield the grid starts of `dates` that lie within the booking limits, both of which are inclusive."""
+    earliest_start, latest_start = now + MIN_BOOKING_NOTICE, now + BOOKING_HORIZON
+    for day in dates:
+        yield from (start for start in generate_day_grid(schedule, day) if earliest_start <= start <= latest_start)
+
+
+def filter_free_slots(schedule: Schedule, starts: Iterable[datetime]) -> Iterator[datetime]:
+    """Drop the slots that overlap a busy interval or its buffer. `starts` must be in ascending order."""
+    buffer = timedelta(minutes=schedule.buffer_minutes)
+    buffered_length = timedelta(minutes=schedule.slot_minutes) + buffer
+    intervals = iter(sorted(schedule.busy_intervals))
+    interval = next(intervals, None)
+    for start in starts:
+        while interval is not None and interval.end + buffer <= start:
+            interval = next(intervals, None)
+        if interval is None or start + buffered_length <= interval.start:
+            yield start
+
+
+def generate_slots(schedule: Schedule, now: datetime) -> Iterator[datetime]:
+    """Yield every bookable start in order. The iterator is lazy, so taking the first few is cheap."""
+    return filter_free_slots(schedule, generate_candidate_slots(schedule, list_bookable_dates(now), now))
