@@ -219,8 +219,8 @@ def upgrade() -> None:
             ["dietitian_id"], ["dietitian_profiles.user_id"], name=op.f("fk_blocks_dietitian_id"), ondelete="CASCADE"
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_blocks")),
+        sa.UniqueConstraint("dietitian_id", "end", "start", name=op.f("uq_blocks_dietitian_id_end_start")),
     )
-    op.create_index(op.f("ix_blocks_dietitian_id_end"), "blocks", ["dietitian_id", "end"], unique=False)
     op.create_table(
         "ledger_entries",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -514,7 +514,6 @@ def downgrade() -> None:
     op.drop_table("measurements")
     op.drop_index(op.f("ix_ledger_entries_dietitian_id_date_id"), table_name="ledger_entries")
     op.drop_table("ledger_entries")
-    op.drop_index(op.f("ix_blocks_dietitian_id_end"), table_name="blocks")
     op.drop_table("blocks")
     op.drop_index(op.f("ix_user_sessions_user_id"), table_name="user_sessions")
     op.drop_index(op.f("ix_user_sessions_expires_at"), table_name="user_sessions")
