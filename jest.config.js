@@ -1,6 +1,7 @@
 const ES_MODULE_PACKAGES = [
   '(jest-)?react-native[^/]*',
   '@react-native[^/]*',
+  '@notifee',
   '@react-navigation',
   'standard-navigation',
   'uuid',

@@ -6,6 +6,8 @@ const createDirectoryPattern = (name) => new RegExp(`^${escapeRegExp(path.join(_
 
 /** @type {import('@react-native/metro-config').MetroConfig} */
 const config = {
+  // Babel inlines API_URL, so cached modules are valid for one value only.
+  cacheVersion: `API_URL=${process.env.API_URL}`,
   resolver: { blockList: ['server', 'build', 'screenshots', 'test-results'].map(createDirectoryPattern) },
 };
 

@@ -1,3 +1,3 @@
 <resources>
-    <string name="app_name">Kivam</string>
+    <string name="app_name">Kıvam</string>
 </resources>
