@@ -25,7 +25,7 @@ export default defineConfig({
   webServer: runningPreviewUrl
     ? undefined
     : {
-        command: `webpack serve --config dev/webpack.config.js --port ${PREVIEW_PORT}`,
+        command: `npm run dev:preview -- --port ${PREVIEW_PORT}`,
         url: previewUrl,
         timeout: 300_000,
       },

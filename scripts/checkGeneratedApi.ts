@@ -1,0 +1,13 @@
+import { execFileSync } from 'node:child_process';
+import { readFileSync } from 'node:fs';
+
+const GENERATED_PATHS = ['server/openapi.json', 'src/api/schema.d.ts'];
+
+const previousContents = GENERATED_PATHS.map((path) => readFileSync(path, 'utf8'));
+execFileSync('npm', ['run', '--silent', 'generate:api'], { stdio: 'inherit' });
+const stalePaths = GENERATED_PATHS.filter((path, index) => readFileSync(path, 'utf8') !== previousContents[index]);
+
+if (stalePaths.length > 0) {
+  console.error(`Stale generated files, now regenerated: ${stalePaths.join(', ')}. Commit them.`);
+  process.exit(1);
+}
