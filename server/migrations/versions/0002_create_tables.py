@@ -106,6 +106,12 @@ def upgrade() -> None:
         op.f("ix_appointments_dietitian_id_start_id"), "appointments", ["dietitian_id", "start", "id"], unique=False
     )
     op.create_index(
+        op.f("ix_appointments_dietitian_id_status_start_id"),
+        "appointments",
+        ["dietitian_id", "status", "start", "id"],
+        unique=False,
+    )
+    op.create_index(
         op.f("ix_appointments_response_deadline"),
         "appointments",
         ["response_deadline"],
@@ -196,8 +202,12 @@ def upgrade() -> None:
         sa.ForeignKeyConstraint(["dietitian_id"], ["users.id"], name=op.f("fk_programs_dietitian_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_programs")),
     )
-    op.create_index(op.f("ix_programs_client_id"), "programs", ["client_id"], unique=False)
-    op.create_index(op.f("ix_programs_dietitian_id_client_id"), "programs", ["dietitian_id", "client_id"], unique=False)
+    op.create_index(
+        op.f("ix_programs_client_id_start_date_id"), "programs", ["client_id", "start_date", "id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_programs_dietitian_id_start_date_id"), "programs", ["dietitian_id", "start_date", "id"], unique=False
+    )
     op.create_table(
         "user_sessions",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -266,6 +276,7 @@ def upgrade() -> None:
         sa.Column("date", sa.Date(), nullable=False),
         sa.Column("weight_kg", sa.Numeric(precision=5, scale=2), nullable=True),
         sa.Column("waist_cm", sa.Numeric(precision=5, scale=2), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), server_default=sa.text("now()"), nullable=False),
         sa.ForeignKeyConstraint(
             ["record_id"], ["client_records.id"], name=op.f("fk_measurements_record_id"), ondelete="CASCADE"
         ),
@@ -332,7 +343,11 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_reviews_client_id"), "reviews", ["client_id"], unique=False)
     op.create_index(
-        op.f("ix_reviews_dietitian_id_created_at_id"), "reviews", ["dietitian_id", "created_at", "id"], unique=False
+        op.f("ix_reviews_dietitian_id_created_at_id"),
+        "reviews",
+        ["dietitian_id", "created_at", "id"],
+        unique=False,
+        postgresql_include=["stars"],
     )
     op.create_table(
         "rooms",
@@ -500,7 +515,7 @@ def downgrade() -> None:
     op.drop_table("stored_pdfs")
     op.drop_index(op.f("ix_rooms_appointment_id"), table_name="rooms")
     op.drop_table("rooms")
-    op.drop_index(op.f("ix_reviews_dietitian_id_created_at_id"), table_name="reviews")
+    op.drop_index(op.f("ix_reviews_dietitian_id_created_at_id"), table_name="reviews", postgresql_include=["stars"])
     op.drop_index(op.f("ix_reviews_client_id"), table_name="reviews")
     op.drop_table("reviews")
     op.drop_index(op.f("ix_reminders_user_id"), table_name="reminders")
@@ -518,8 +533,8 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_user_sessions_user_id"), table_name="user_sessions")
     op.drop_index(op.f("ix_user_sessions_expires_at"), table_name="user_sessions")
     op.drop_table("user_sessions")
-    op.drop_index(op.f("ix_programs_dietitian_id_client_id"), table_name="programs")
-    op.drop_index(op.f("ix_programs_client_id"), table_name="programs")
+    op.drop_index(op.f("ix_programs_dietitian_id_start_date_id"), table_name="programs")
+    op.drop_index(op.f("ix_programs_client_id_start_date_id"), table_name="programs")
     op.drop_table("programs")
     op.drop_table("dietitian_profiles")
     op.drop_index(op.f("ix_client_records_client_id"), table_name="client_records")
@@ -529,6 +544,7 @@ def downgrade() -> None:
         table_name="appointments",
         postgresql_where=sa.text("status = 'pending'"),
     )
+    op.drop_index(op.f("ix_appointments_dietitian_id_status_start_id"), table_name="appointments")
     op.drop_index(op.f("ix_appointments_dietitian_id_start_id"), table_name="appointments")
     op.drop_index(op.f("ix_appointments_client_id_start_id"), table_name="appointments")
     op.drop_table("appointments")
