@@ -315,15 +315,26 @@ def upgrade() -> None:
         sa.Column("kind", sa.Enum("h24", "h1", name="reminderkind", native_enum=False, length=40), nullable=False),
         sa.Column("send_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("sent", sa.Boolean(), nullable=False),
+        sa.Column("local_session_id", sa.Uuid(), nullable=True),
         sa.ForeignKeyConstraint(["appointment_id"], ["appointments.id"], name=op.f("fk_reminders_appointment_id")),
+        sa.ForeignKeyConstraint(
+            ["local_session_id"], ["user_sessions.id"], name=op.f("fk_reminders_local_session_id"), ondelete="SET NULL"
+        ),
         sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_reminders_user_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_reminders")),
     )
     op.create_index(op.f("ix_reminders_appointment_id"), "reminders", ["appointment_id"], unique=False)
     op.create_index(
+        op.f("ix_reminders_local_session_id"),
+        "reminders",
+        ["local_session_id"],
+        unique=False,
+        postgresql_where=sa.text("local_session_id IS NOT NULL"),
+    )
+    op.create_index(
         op.f("ix_reminders_send_at"), "reminders", ["send_at"], unique=False, postgresql_where=sa.text("NOT sent")
     )
-    op.create_index(op.f("ix_reminders_user_id"), "reminders", ["user_id"], unique=False)
+    op.create_index(op.f("ix_reminders_user_id_send_at"), "reminders", ["user_id", "send_at"], unique=False)
     op.create_table(
         "reviews",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -355,10 +366,20 @@ def upgrade() -> None:
         sa.Column("appointment_id", sa.Uuid(), nullable=False),
         sa.Column("host_url", sa.LargeBinary(), nullable=True),
         sa.Column("guest_url", sa.LargeBinary(), nullable=True),
+        sa.Column("is_revoked", sa.Boolean(), nullable=False),
+        sa.Column("due_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
         sa.ForeignKeyConstraint(["appointment_id"], ["appointments.id"], name=op.f("fk_rooms_appointment_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_rooms")),
     )
-    op.create_index(op.f("ix_rooms_appointment_id"), "rooms", ["appointment_id"], unique=False)
+    op.create_index(
+        op.f("ix_rooms_appointment_id"),
+        "rooms",
+        ["appointment_id"],
+        unique=True,
+        postgresql_where=sa.text("NOT is_revoked"),
+    )
+    op.create_index(op.f("ix_rooms_due_at"), "rooms", ["due_at"], unique=False)
     op.create_table(
         "stored_pdfs",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -453,7 +474,7 @@ def upgrade() -> None:
     op.create_index(op.f("ix_meals_day_id"), "meals", ["day_id"], unique=False)
     op.create_table(
         "notifications",
-        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column(
             "kind",
@@ -477,10 +498,15 @@ def upgrade() -> None:
             nullable=False,
         ),
         sa.Column("appointment_id", sa.Uuid(), nullable=True),
+        sa.Column("appointment_start", sa.DateTime(timezone=True), nullable=True),
         sa.Column("program_id", sa.Uuid(), nullable=True),
         sa.Column("ticket_id", sa.Uuid(), nullable=True),
-        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), server_default=sa.text("now()"), nullable=False),
+        sa.Column("pushed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("acknowledged_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("read_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("sms_due_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("sms_attempt_count", sa.Integer(), server_default="0", nullable=False),
         sa.ForeignKeyConstraint(["appointment_id"], ["appointments.id"], name=op.f("fk_notifications_appointment_id")),
         sa.ForeignKeyConstraint(
             ["program_id"], ["programs.id"], name=op.f("fk_notifications_program_id"), ondelete="CASCADE"
@@ -492,8 +518,41 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_notifications")),
     )
     op.create_index(op.f("ix_notifications_appointment_id"), "notifications", ["appointment_id"], unique=False)
-    op.create_index(op.f("ix_notifications_program_id"), "notifications", ["program_id"], unique=False)
-    op.create_index(op.f("ix_notifications_ticket_id"), "notifications", ["ticket_id"], unique=False)
+    op.create_index(
+        op.f("ix_notifications_program_id"),
+        "notifications",
+        ["program_id"],
+        unique=False,
+        postgresql_where=sa.text("program_id IS NOT NULL"),
+    )
+    op.create_index(
+        op.f("ix_notifications_sms_due_at"),
+        "notifications",
+        ["sms_due_at"],
+        unique=False,
+        postgresql_where=sa.text("sms_due_at IS NOT NULL"),
+    )
+    op.create_index(
+        op.f("ix_notifications_ticket_id"),
+        "notifications",
+        ["ticket_id"],
+        unique=False,
+        postgresql_where=sa.text("ticket_id IS NOT NULL"),
+    )
+    op.create_index(
+        "ix_notifications_unpushed",
+        "notifications",
+        ["created_at"],
+        unique=False,
+        postgresql_where=sa.text("pushed_at IS NULL"),
+    )
+    op.create_index(
+        "ix_notifications_unread",
+        "notifications",
+        ["user_id", "pushed_at"],
+        unique=False,
+        postgresql_where=sa.text("read_at IS NULL"),
+    )
     op.create_index(
         op.f("ix_notifications_user_id_created_at_id"), "notifications", ["user_id", "created_at", "id"], unique=False
     )
@@ -501,8 +560,25 @@ def upgrade() -> None:
 
 def downgrade() -> None:
     op.drop_index(op.f("ix_notifications_user_id_created_at_id"), table_name="notifications")
-    op.drop_index(op.f("ix_notifications_ticket_id"), table_name="notifications")
-    op.drop_index(op.f("ix_notifications_program_id"), table_name="notifications")
+    op.drop_index("ix_notifications_unread", table_name="notifications", postgresql_where=sa.text("read_at IS NULL"))
+    op.drop_index(
+        "ix_notifications_unpushed", table_name="notifications", postgresql_where=sa.text("pushed_at IS NULL")
+    )
+    op.drop_index(
+        op.f("ix_notifications_ticket_id"),
+        table_name="notifications",
+        postgresql_where=sa.text("ticket_id IS NOT NULL"),
+    )
+    op.drop_index(
+        op.f("ix_notifications_sms_due_at"),
+        table_name="notifications",
+        postgresql_where=sa.text("sms_due_at IS NOT NULL"),
+    )
+    op.drop_index(
+        op.f("ix_notifications_program_id"),
+        table_name="notifications",
+        postgresql_where=sa.text("program_id IS NOT NULL"),
+    )
     op.drop_index(op.f("ix_notifications_appointment_id"), table_name="notifications")
     op.drop_table("notifications")
     op.drop_index(op.f("ix_meals_day_id"), table_name="meals")
@@ -513,13 +589,19 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_support_tickets_user_id_created_at_id"), table_name="support_tickets")
     op.drop_table("support_tickets")
     op.drop_table("stored_pdfs")
-    op.drop_index(op.f("ix_rooms_appointment_id"), table_name="rooms")
+    op.drop_index(op.f("ix_rooms_due_at"), table_name="rooms")
+    op.drop_index(op.f("ix_rooms_appointment_id"), table_name="rooms", postgresql_where=sa.text("NOT is_revoked"))
     op.drop_table("rooms")
     op.drop_index(op.f("ix_reviews_dietitian_id_created_at_id"), table_name="reviews", postgresql_include=["stars"])
     op.drop_index(op.f("ix_reviews_client_id"), table_name="reviews")
     op.drop_table("reviews")
-    op.drop_index(op.f("ix_reminders_user_id"), table_name="reminders")
+    op.drop_index(op.f("ix_reminders_user_id_send_at"), table_name="reminders")
     op.drop_index(op.f("ix_reminders_send_at"), table_name="reminders", postgresql_where=sa.text("NOT sent"))
+    op.drop_index(
+        op.f("ix_reminders_local_session_id"),
+        table_name="reminders",
+        postgresql_where=sa.text("local_session_id IS NOT NULL"),
+    )
     op.drop_index(op.f("ix_reminders_appointment_id"), table_name="reminders")
     op.drop_table("reminders")
     op.drop_table("program_days")
