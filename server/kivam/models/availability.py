@@ -1,7 +1,7 @@
 from datetime import datetime, time
 from uuid import UUID
 
-from sqlalchemy import Index
+from sqlalchemy import UniqueConstraint
 from sqlmodel import Field, SQLModel
 
 from kivam.models.base import Entity
@@ -19,7 +19,7 @@ class WorkingHours(SQLModel, table=True):
 
 class Block(Entity, table=True):
     __tablename__ = "blocks"
-    __table_args__ = (Index(None, "dietitian_id", "end"),)
+    __table_args__ = (UniqueConstraint("dietitian_id", "end", "start"),)
 
     dietitian_id: UUID = Field(foreign_key="dietitian_profiles.user_id", ondelete="CASCADE")
     start: datetime
