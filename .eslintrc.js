@@ -29,6 +29,8 @@ module.exports = {
         'no-restricted-imports': ['error', { patterns: ['**/dev/**', 'react-native-web', 'react-dom', 'node:*'] }],
       },
     },
+    // Playwright names its fixture callback `use`, which is not the React hook.
+    { files: ['e2e/**'], rules: { 'react-hooks/rules-of-hooks': 'off' } },
     { files: ['*.config.js', 'jest.setup.js'], env: { node: true, jest: true } },
   ],
 };

@@ -26,7 +26,7 @@ export default defineConfig({
     ? undefined
     : {
         command: `npm run dev:preview -- --port ${PREVIEW_PORT}`,
-        url: previewUrl,
+        url: `${previewUrl}/main.js`,
         timeout: 300_000,
       },
 });

@@ -1,5 +1,4 @@
 const path = require('node:path');
-const HtmlWebpackPlugin = require('html-webpack-plugin');
 const webpack = require('webpack');
 
 const projectRoot = path.resolve(__dirname, '..');
@@ -11,12 +10,17 @@ module.exports = {
   devtool: 'cheap-source-map',
   stats: 'errors-warnings',
   infrastructureLogging: { level: 'warn' },
+  // Paper and the icon package require optional dependencies inside try blocks.
+  ignoreWarnings: [{ module: /react-native-paper|react-native-vector-icons/, message: /Can't resolve/ }],
   output: { path: path.join(projectRoot, 'build/preview'), publicPath: '/' },
   cache: {
     type: 'filesystem',
     buildDependencies: { config: [__filename, path.join(projectRoot, 'babel.config.js')] },
   },
-  optimization: { splitChunks: { chunks: 'all' } },
+  // An edit then rebuilds only the app's own chunk.
+  optimization: {
+    splitChunks: { cacheGroups: { vendor: { name: 'vendor', test: /node_modules/, chunks: 'initial' } } },
+  },
   resolve: {
     alias: { 'react-native$': 'react-native-web' },
     // Libraries ship their browser implementations as `.web.*` files.
@@ -36,14 +40,13 @@ module.exports = {
     ],
   },
   plugins: [
-    new HtmlWebpackPlugin({ template: './dev/index.html' }),
     new webpack.DefinePlugin({ __DEV__: true, global: 'globalThis', 'process.env': { NODE_ENV: '"development"' } }),
   ],
   watchOptions: { ignored: /node_modules/, aggregateTimeout: 500 },
   devServer: {
     host: 'localhost',
     port: 8080,
-    static: false,
+    static: { directory: path.join(__dirname, 'public'), watch: false },
     compress: false,
     client: false,
     hot: false,

@@ -15,7 +15,7 @@ async function waitUntilReady(url: string): Promise<void> {
 }
 
 async function printAddressesWhenReady(): Promise<void> {
-  await Promise.all([`${serverUrl}/health`, PREVIEW_URL, `${METRO_URL}/status`].map(waitUntilReady));
+  await Promise.all([`${serverUrl}/health`, `${PREVIEW_URL}/main.js`, `${METRO_URL}/status`].map(waitUntilReady));
   const previewQuery = serverUrl === DEFAULT_SERVER_URL ? '' : `/?apiUrl=${serverUrl}`;
   console.log(`
 Kıvam is running. Press Ctrl-C to stop it.

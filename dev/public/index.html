@@ -128,5 +128,7 @@
   </head>
   <body>
     <div id="root"></div>
+    <script src="/vendor.js"></script>
+    <script src="/main.js"></script>
   </body>
 </html>
