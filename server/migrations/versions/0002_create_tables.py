@@ -407,12 +407,25 @@ def upgrade() -> None:
             nullable=False,
         ),
         sa.Column("reply", sa.String(), nullable=True),
+        sa.Column("replied_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint("btrim(reply) <> ''", name=op.f("ck_support_tickets_reply_not_blank")),
+        sa.CheckConstraint(
+            "status <> 'answered' OR reply IS NOT NULL", name=op.f("ck_support_tickets_answered_has_reply")
+        ),
+        sa.CheckConstraint("status IN ('open', 'answered', 'closed')", name=op.f("ck_support_tickets_status_known")),
         sa.ForeignKeyConstraint(
             ["appointment_id"], ["appointments.id"], name=op.f("fk_support_tickets_appointment_id")
         ),
         sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_support_tickets_user_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_support_tickets")),
+    )
+    op.create_index(
+        op.f("ix_support_tickets_created_at"),
+        "support_tickets",
+        ["created_at"],
+        unique=False,
+        postgresql_where=sa.text("status = 'open'"),
     )
     op.create_index(
         op.f("ix_support_tickets_user_id_created_at_id"),
@@ -587,6 +600,9 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_verifications_verified_at"), table_name="verifications")
     op.drop_table("verifications")
     op.drop_index(op.f("ix_support_tickets_user_id_created_at_id"), table_name="support_tickets")
+    op.drop_index(
+        op.f("ix_support_tickets_created_at"), table_name="support_tickets", postgresql_where=sa.text("status = 'open'")
+    )
     op.drop_table("support_tickets")
     op.drop_table("stored_pdfs")
     op.drop_index(op.f("ix_rooms_due_at"), table_name="rooms")
