@@ -1,0 +1,86 @@
+from decimal import Decimal
+from typing import Annotated, Any
+from uuid import UUID
+
+from pydantic import Field
+from sqlalchemy import ColumnElement, Select, any_, bindparam, case, func, literal, or_, select, true
+from sqlmodel import col
+
+from kivam.availability.queries import SCHEDULE_JSON
+from kivam.core.pagination import Keyset
+from kivam.core.people import build_name_filter
+from kivam.models import DietitianProfile, Mode, Role, User
+from kivam.search.schemas import DietitianQuery, DietitianSort
+
+# The app shows "Dyt." before a name, so people type it. It is not part of the stored name.
+TITLE_WORDS = {"dyt", "dyt.", "diyetisyen"}
+
+SortInteger = Annotated[int, Field(ge=0, lt=2**31)]
+SortRating = Annotated[Decimal, Field(ge=0, le=5, decimal_places=1)]
+RATING_KEY = tuple[SortRating, SortInteger, UUID]
+PRICE_KEY = tuple[SortInteger, SortInteger, UUID]
+
+
+def build_mode_filter(mode: Mode) -> ColumnElement[bool]:
+    return literal(mode.value) == any_(col(DietitianProfile.modes))
+
+
+# A profile keeps the price of a mode that it no longer offers.
+OFFERED_PRICES = {
+    Mode.ONLINE: case((build_mode_filter(Mode.ONLINE), col(DietitianProfile.price_online))),
+    Mode.IN_PERSON: case((build_mode_filter(Mode.IN_PERSON), col(DietitianProfile.price_in_person))),
+}
+LOWEST_PRICE = func.least(*OFFERED_PRICES.values())
+SORT_RATING = func.coalesce(col(DietitianProfile.rating_avg), 0)
+
+SELECT_DIETITIANS: Select[*tuple[Any, ...]] = select(
+    col(DietitianProfile.user_id).label("id"),
+    col(User.full_name),
+    col(User.photo_name),
+    col(DietitianProfile.city),
+    col(DietitianProfile.district),
+    col(DietitianProfile.specialties),
+    col(DietitianProfile.license_verified),
+    col(DietitianProfile.modes),
+    OFFERED_PRICES[Mode.ONLINE].label("price_online"),
+    OFFERED_PRICES[Mode.IN_PERSON].label("price_in_person"),
+    col(DietitianProfile.slot_minutes),
+    col(DietitianProfile.rating_avg),
+    col(DietitianProfile.rating_count),
+    SCHEDULE_JSON,
+).join_from(DietitianProfile, User)
+
+IS_VISIBLE_TO_VIEWER = or_(col(DietitianProfile.published), col(DietitianProfile.user_id) == bindparam("viewer_id"))
+IS_REQUESTED_DIETITIAN = col(DietitianProfile.user_id) == bindparam("dietitian_id")
+
+
+def build_search_conditions(query: DietitianQuery) -> list[ColumnElement[bool]]:
+    conditions: list[ColumnElement[bool]] = [col(DietitianProfile.published) == true()]
+    if query.city:
+        conditions.append(col(DietitianProfile.city) == query.city)
+    if query.mode:
+        conditions.append(build_mode_filter(query.mode))
+    if query.specialty:
+        conditions.append(literal(query.specialty.value) == any_(col(DietitianProfile.specialties)))
+    if query.min_rating:
+        conditions.append(col(DietitianProfile.rating_avg) >= Decimal(str(query.min_rating)))
+    if name_words := [word for word in (query.name_query or "").split() if word.lower() not in TITLE_WORDS]:
+        matching_ids = select(col(User.id)).where(
+            col(User.role) == Role.DIETITIAN, build_name_filter(" ".join(name_words))
+        )
+        conditions.append(col(DietitianProfile.user_id).in_(matching_ids.correlate(None)))
+    return conditions
+
+
+def build_sort_order(query: DietitianQuery) -> tuple[ColumnElement[Any], Keyset]:
+    """Return the sort value, and the keyset over (sort value, rating_count, user_id)."""
+    is_by_rating = query.sort is DietitianSort.RATING
+    sort_price = OFFERED_PRICES[query.mode] if query.mode else LOWEST_PRICE
+    sort_value = SORT_RATING if is_by_rating else sort_price
+    return sort_value, Keyset(
+        sort_value,
+        col(DietitianProfile.rating_count),
+        col(DietitianProfile.user_id),
+        key_type=RATING_KEY if is_by_rating else PRICE_KEY,
+        is_descending=is_by_rating,
+    )
