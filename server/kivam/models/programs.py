@@ -17,10 +17,13 @@ class ProgramStatus(StrEnum):
 
 class Program(Entity, table=True):
     __tablename__ = "programs"
-    __table_args__ = (Index(None, "dietitian_id", "client_id"),)
+    __table_args__ = (
+        Index(None, "dietitian_id", "start_date", "id"),
+        Index(None, "client_id", "start_date", "id"),
+    )
 
     dietitian_id: UUID = Field(foreign_key="users.id")
-    client_id: UUID = Field(foreign_key="users.id", index=True)
+    client_id: UUID = Field(foreign_key="users.id")
     title: str
     start_date: dt.date
     end_date: dt.date
@@ -29,11 +32,14 @@ class Program(Entity, table=True):
 
 
 class ProgramDay(Entity, table=True):
+    """Only a day with meals has a row."""
+
     __tablename__ = "program_days"
     __table_args__ = (UniqueConstraint("program_id", "day_index"),)
 
     program_id: UUID = Field(foreign_key="programs.id", ondelete="CASCADE")
     day_index: int
+    """Days after the program's `start_date`."""
 
 
 class Meal(Entity, table=True):

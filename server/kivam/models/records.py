@@ -2,7 +2,7 @@ import datetime as dt
 from decimal import Decimal
 from uuid import UUID
 
-from sqlalchemy import Index, UniqueConstraint
+from sqlalchemy import Index, UniqueConstraint, func
 from sqlmodel import Field
 
 from kivam.core.encryption import EncryptedText
@@ -30,6 +30,8 @@ class Measurement(Entity, table=True):
     date: dt.date
     weight_kg: Decimal | None = Field(default=None, max_digits=5, decimal_places=2)
     waist_cm: Decimal | None = Field(default=None, max_digits=5, decimal_places=2)
+    created_at: dt.datetime = Field(default=None, sa_column_kwargs={"server_default": func.now()})
+    """Orders the measurements of one date."""
 
 
 class Note(Entity, table=True):
