@@ -38,6 +38,15 @@ export const tones = {
 
 export type Tone = keyof typeof tones;
 
+export const toneTextColors: Record<Tone, ColorName> = {
+  primary: 'primary',
+  warning: 'warning',
+  info: 'info',
+  danger: 'danger',
+  expense: 'expense',
+  neutral: 'textSecondary',
+};
+
 export const statusTones = {
   pending: 'warning',
   confirmed: 'primary',

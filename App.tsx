@@ -1,0 +1,24 @@
+import { AppProviders, type AppProps } from './src/AppProviders';
+import { useSession } from './src/auth';
+import { RootNavigator } from './src/navigation/RootNavigator';
+import { NoteDraftSync } from './src/offline/NoteDraftSync';
+import { LiveUpdates } from './src/realtime/LiveUpdates';
+
+function BackgroundSync() {
+  const role = useSession().session?.user.role;
+  return (
+    <>
+      {role && <LiveUpdates />}
+      {role === 'dietitian' && <NoteDraftSync />}
+    </>
+  );
+}
+
+export default function App(props: AppProps) {
+  return (
+    <AppProviders {...props}>
+      <RootNavigator />
+      <BackgroundSync />
+    </AppProviders>
+  );
+}

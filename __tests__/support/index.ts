@@ -1,0 +1,4 @@
+export * from './fakeDevice';
+export * from './render';
+export * from './server';
+export * from './users';

@@ -1,0 +1,3 @@
+import type { booking as turkish } from '../tr/booking';
+
+export const booking: typeof turkish = {};

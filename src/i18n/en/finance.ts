@@ -1,0 +1,3 @@
+import type { finance as turkish } from '../tr/finance';
+
+export const finance: typeof turkish = {};

@@ -1,0 +1,3 @@
+import type { programs as turkish } from '../tr/programs';
+
+export const programs: typeof turkish = {};

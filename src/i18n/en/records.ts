@@ -1,0 +1,3 @@
+import type { records as turkish } from '../tr/records';
+
+export const records: typeof turkish = {};

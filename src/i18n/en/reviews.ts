@@ -1,0 +1,3 @@
+import type { reviews as turkish } from '../tr/reviews';
+
+export const reviews: typeof turkish = {};

@@ -1,0 +1,3 @@
+import type { search as turkish } from '../tr/search';
+
+export const search: typeof turkish = {};

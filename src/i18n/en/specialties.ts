@@ -1,0 +1,3 @@
+import type { specialties as turkish } from '../tr/specialties';
+
+export const specialties: typeof turkish = {};

@@ -1,0 +1,3 @@
+import type { support as turkish } from '../tr/support';
+
+export const support: typeof turkish = {};

@@ -1,0 +1,3 @@
+import type { video as turkish } from '../tr/video';
+
+export const video: typeof turkish = {};

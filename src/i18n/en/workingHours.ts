@@ -1,0 +1,3 @@
+import type { workingHours as turkish } from '../tr/workingHours';
+
+export const workingHours: typeof turkish = {};

@@ -1,0 +1,57 @@
+export const auth = {
+  welcome: {
+    tagline: 'Size uygun diyetisyeni bulun, online ya da yüz yüze görüşün.',
+    phoneLabel: 'Cep telefonu',
+    phoneHint: 'Numaranıza 6 haneli bir kod göndereceğiz.',
+    sendCode: 'Kod gönder',
+    support: 'Destek',
+    supportMessage: 'Giriş yapamıyorsanız ya da bir sorunuz varsa bize yazın.',
+    sendEmail: 'E-posta gönder',
+    noEmailApp: 'E-posta uygulaması açılamadı. Adresi kopyalayarak bize yazabilirsiniz.',
+  },
+  code: {
+    title: 'Kodu girin',
+    sentTo: '{{phone}} numarasına gönderdiğimiz 6 haneli kodu yazın.',
+    sendingTo: '{{phone}} numarasına 6 haneli bir doğrulama kodu göndereceğiz.',
+    label: 'Doğrulama kodu',
+    verify: 'Doğrula',
+    resend: 'Yeni kod gönder',
+    resendIn: 'Yeni kod gönder ({{time}})',
+    attemptsLeft_one: 'Kod hatalı. {{count}} deneme hakkınız kaldı.',
+    attemptsLeft_other: 'Kod hatalı. {{count}} deneme hakkınız kaldı.',
+  },
+  verification: {
+    title: 'Telefonunuzu doğrulayın',
+  },
+  signUp: {
+    title: 'Hesabınızı oluşturun',
+    subtitle: 'Numaranız doğrulandı. Son bir adım kaldı.',
+    roleLabel: 'Kıvam’ı nasıl kullanacaksınız?',
+    roleRequired: 'Size uygun olanı seçin.',
+    roles: {
+      client: {
+        title: 'Danışanım',
+        description: 'Diyetisyen bulup randevu alacağım',
+      },
+      dietitian: {
+        title: 'Diyetisyenim',
+        description: 'Randevu ve danışanlarımı yöneteceğim',
+      },
+    },
+    nameLabel: 'Ad soyad',
+    nameRequired: 'Adınızı ve soyadınızı yazın.',
+    acceptTerms: 'Kullanım koşullarını kabul ediyorum',
+    termsRequired: 'Devam etmek için kullanım koşullarını kabul edin.',
+    acknowledgeNotice: 'KVKK aydınlatma metnini okudum',
+    noticeRequired: 'Devam etmek için aydınlatma metnini okuduğunuzu işaretleyin.',
+    read: 'Oku',
+    submit: 'Hesap oluştur',
+    expired: 'Doğrulamanın süresi doldu. Numaranızı yeniden doğrulayın.',
+  },
+  legal: {
+    terms: 'Kullanım koşulları',
+    privacy_notice: 'KVKK aydınlatma metni',
+    disclaimer: 'Tıbbi uyarı',
+    version: 'Son güncelleme: {{date}}',
+  },
+};
