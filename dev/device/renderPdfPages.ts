@@ -6,7 +6,8 @@ const RENDER_SCALE = 1.5;
 
 export async function renderPdfPages(uri: string): Promise<HTMLCanvasElement[]> {
   const response = await fetch(uri);
-  const pdf = await pdfjs.getDocument({ data: await response.arrayBuffer() }).promise;
+  const pdf = await pdfjs.getDocument({ data: await response.arrayBuffer(), verbosity: pdfjs.VerbosityLevel.ERRORS })
+    .promise;
   const canvases: HTMLCanvasElement[] = [];
   for (let pageNumber = 1; pageNumber <= pdf.numPages; pageNumber += 1) {
     const page = await pdf.getPage(pageNumber);
