@@ -29,6 +29,7 @@ class Appointment(Entity, table=True):
     __tablename__ = "appointments"
     __table_args__ = (
         Index(None, "dietitian_id", "start", "id"),
+        Index(None, "dietitian_id", "status", "start", "id"),
         Index(None, "client_id", "start", "id"),
         Index(None, "response_deadline", postgresql_where=text("status = 'pending'")),
         ExcludeConstraint(

@@ -1,4 +1,4 @@
-from datetime import datetime
+from datetime import datetime, timedelta
 from uuid import UUID
 
 from sqlalchemy import Index
@@ -6,10 +6,12 @@ from sqlmodel import Field
 
 from kivam.models.base import Entity
 
+REVIEW_EDIT_PERIOD = timedelta(days=7)
+
 
 class Review(Entity, table=True):
     __tablename__ = "reviews"
-    __table_args__ = (Index(None, "dietitian_id", "created_at", "id"),)
+    __table_args__ = (Index(None, "dietitian_id", "created_at", "id", postgresql_include=["stars"]),)
 
     appointment_id: UUID = Field(foreign_key="appointments.id", unique=True)
     client_id: UUID = Field(foreign_key="users.id", index=True)
@@ -17,3 +19,7 @@ class Review(Entity, table=True):
     stars: int
     comment: str | None = None
     created_at: datetime
+
+    @property
+    def edit_deadline(self) -> datetime:
+        return self.created_at + REVIEW_EDIT_PERIOD
