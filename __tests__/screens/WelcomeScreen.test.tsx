@@ -91,3 +91,14 @@ test('uses Turkish on a phone that is not set to English', async () => {
 
   expect(screen.getByRole('button', { name: 'Kod gönder' })).toBeOnTheScreen();
 });
+
+test('shows the support contact before sign-in', async () => {
+  server
+    .onGet('/support-contact')
+    .reply(200, { email: 'help@example.com', controllerName: 'Kıvam', controllerAddress: 'İzmir' });
+  await renderApp({ user: null });
+
+  await userEvent.press(screen.getByRole('link', { name: 'Support' }));
+
+  expect(await screen.findByText('help@example.com')).toBeOnTheScreen();
+});

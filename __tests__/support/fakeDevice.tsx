@@ -16,13 +16,21 @@ export function createFakeDevice({ languageTag = 'en-US', isConnected = true } =
     languageTag,
     tokenStorage: {
       readToken: jest.fn(async () => storedToken),
-      writeToken: jest.fn(async (token) => void (storedToken = token)),
-      deleteToken: jest.fn(async () => void (storedToken = null)),
+      writeToken: jest.fn(async (token) => {
+        storedToken = token;
+      }),
+      deleteToken: jest.fn(async () => {
+        storedToken = null;
+      }),
     },
     keyValueStorage: {
       getItem: jest.fn(async (key) => storedItems.get(key) ?? null),
-      setItem: jest.fn(async (key, value) => void storedItems.set(key, value)),
-      removeItem: jest.fn(async (key) => void storedItems.delete(key)),
+      setItem: jest.fn(async (key, value) => {
+        storedItems.set(key, value);
+      }),
+      removeItem: jest.fn(async (key) => {
+        storedItems.delete(key);
+      }),
       getAllKeys: jest.fn(async () => [...storedItems.keys()]),
     },
     network: {
@@ -40,7 +48,9 @@ export function createFakeDevice({ languageTag = 'en-US', isConnected = true } =
         scheduledNotifications.set(notification.id, { ...notification, triggerAt });
       }),
       getScheduledIds: jest.fn(async () => [...scheduledNotifications.keys()]),
-      cancelNotification: jest.fn(async (id) => void scheduledNotifications.delete(id)),
+      cancelNotification: jest.fn(async (id) => {
+        scheduledNotifications.delete(id);
+      }),
       cancelAllNotifications: jest.fn(async () => scheduledNotifications.clear()),
       subscribeToPresses(listener) {
         pressListeners.add(listener);

@@ -16,6 +16,13 @@ import { client } from './users';
 // The provider renders nothing until the native view reports its insets.
 jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
 
+// With Reduce Motion on, a screen transition cannot end after the test has moved on.
+jest.mock('react-native-reanimated', () => ({
+  __esModule: true,
+  ...jest.requireActual('react-native-reanimated'),
+  useReducedMotion: () => true,
+}));
+
 const API_URL = 'https://api.test';
 const TAB_NAMES = ['Search', 'Appointments', 'Programs', 'Dashboard', 'Calendar', 'Clients', 'Finance', 'Account'];
 

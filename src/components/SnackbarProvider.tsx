@@ -7,6 +7,7 @@ import { getErrorMessage } from '../api/errorMessages';
 import { useRequiredContext } from '../hooks/useRequiredContext';
 import { layout, radius, sizes, spacing } from '../theme';
 import { Icon } from './Icon';
+import { KeyboardSafeView } from './KeyboardSafeView';
 import { Text } from './Text';
 
 const MESSAGE_DURATION_MS = 3500;
@@ -55,32 +56,37 @@ export function SnackbarProvider({ children }: { children: ReactNode }) {
   return (
     <SnackbarContext value={snackbarApi}>
       {children}
-      {message && (
-        <Snackbar
-          key={message.id}
-          visible
-          action={message.action}
-          duration={message.isError || message.action ? ERROR_DURATION_MS : MESSAGE_DURATION_MS}
-          onDismiss={() => setMessage(null)}
-          wrapperStyle={[styles.wrapper, { paddingBottom: insets.bottom + sizes.tabBar + spacing.md }]}
-          style={styles.snackbar}
-        >
-          <View style={layout.row}>
-            <Icon
-              name={message.isError ? 'alert-circle' : 'check-circle'}
-              color={message.isError ? 'danger' : 'primary'}
-            />
-            <Text variant="bodySmall" style={layout.fill}>
-              {message.text}
-            </Text>
-          </View>
-        </Snackbar>
-      )}
+      <KeyboardSafeView style={[StyleSheet.absoluteFill, styles.overlay]}>
+        <View style={[layout.fill, styles.overlay]}>
+          {message && (
+            <Snackbar
+              key={message.id}
+              visible
+              action={message.action}
+              duration={message.isError || message.action ? ERROR_DURATION_MS : MESSAGE_DURATION_MS}
+              onDismiss={() => setMessage(null)}
+              wrapperStyle={[styles.wrapper, { paddingBottom: insets.bottom + sizes.tabBar + spacing.md }]}
+              style={styles.snackbar}
+            >
+              <View style={layout.row}>
+                <Icon
+                  name={message.isError ? 'alert-circle' : 'check-circle'}
+                  color={message.isError ? 'danger' : 'primary'}
+                />
+                <Text variant="bodySmall" style={layout.fill}>
+                  {message.text}
+                </Text>
+              </View>
+            </Snackbar>
+          )}
+        </View>
+      </KeyboardSafeView>
     </SnackbarContext>
   );
 }
 
 const styles = StyleSheet.create({
+  overlay: { pointerEvents: 'box-none' },
   wrapper: { paddingHorizontal: spacing.md },
   snackbar: { borderRadius: radius.field },
 });

@@ -1,9 +1,18 @@
 import { format } from 'date-fns/format';
 import { enGB } from 'date-fns/locale/en-GB';
 import { tr } from 'date-fns/locale/tr';
+import { parseISO } from 'date-fns/parseISO';
 
 import { getLanguage, i18n } from '../i18n';
-import { countDaysBetween, shiftDateKey, toIstanbulDate, toMonthKey, type DateInput } from './dates';
+import {
+  countDaysBetween,
+  shiftDateKey,
+  toDateKey,
+  toIstanbulDate,
+  toMonthKey,
+  toWallClockText,
+  type DateInput,
+} from './dates';
 
 const LOCALES = { tr, en: enGB };
 
@@ -27,11 +36,11 @@ const DAYS_PER_WEEK = 7;
 
 export function formatDate(value: DateInput, style: DateStyle = 'dayMonth'): string {
   const language = getLanguage();
-  return format(toIstanbulDate(value), PATTERNS[style][language], { locale: LOCALES[language] });
+  return format(parseISO(toDateKey(value)), PATTERNS[style][language], { locale: LOCALES[language] });
 }
 
 export function formatTime(value: DateInput): string {
-  return format(toIstanbulDate(value), 'HH:mm');
+  return toWallClockText(value).slice(-5);
 }
 
 export function formatTimeRange(start: DateInput, end: DateInput): string {
@@ -81,7 +90,7 @@ export function formatLongDay(value: DateInput, now: DateInput): string {
   if (dayName) {
     return `${dayName}, ${formatDate(value, 'dayMonthWeekday')}`;
   }
-  const isSameYear = toIstanbulDate(value).getFullYear() === toIstanbulDate(now).getFullYear();
+  const isSameYear = toDateKey(value).slice(0, 4) === toDateKey(now).slice(0, 4);
   return formatDate(value, isSameYear ? 'dayMonthWeekday' : 'dayMonthYear');
 }
 
