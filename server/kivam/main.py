@@ -6,12 +6,16 @@ from fastapi import FastAPI
 from kivam.adapters import Adapters
 from kivam.adapters.code_store import PostgresCodeStore, generate_random_code
 from kivam.adapters.file_storage import DiskFileStorage
+from kivam.adapters.push import WebSocketPushSender
 from kivam.adapters.sms import SmtpSmsSender
+from kivam.adapters.video import GaleneVideoProvider
 from kivam.app import create_app
 from kivam.core.clock import SystemClock
 from kivam.core.database import Database
 from kivam.core.logging import configure_logging
 from kivam.core.settings import Settings
+
+MAX_SOCKET_MESSAGE_BYTES = 4096
 
 
 def create_production_app() -> FastAPI:
@@ -24,6 +28,8 @@ def create_production_app() -> FastAPI:
         code_store=PostgresCodeStore(database),
         generate_code=generate_random_code,
         sms_sender=SmtpSmsSender(settings),
+        push_sender=WebSocketPushSender(database),
+        video_provider=GaleneVideoProvider(settings),
         file_storage=DiskFileStorage(settings.file_directory),
     )
     return create_app(settings, adapters)
@@ -39,6 +45,9 @@ def main() -> None:
         workers=settings.worker_count,
         log_config=None,
         access_log=False,
+        ws_max_size=MAX_SOCKET_MESSAGE_BYTES,
+        # Compression state would be most of each socket's memory, and the messages are tiny.
+        ws_per_message_deflate=False,
     )
 
 

@@ -3,7 +3,9 @@ from dataclasses import dataclass
 
 from kivam.adapters.code_store import CodeStore
 from kivam.adapters.file_storage import FileStorage
+from kivam.adapters.push import PushSender
 from kivam.adapters.sms import SmsSender
+from kivam.adapters.video import VideoProvider
 from kivam.core.clock import Clock
 from kivam.core.database import Database
 
@@ -17,4 +19,6 @@ class Adapters:
     code_store: CodeStore
     generate_code: Callable[[], str]
     sms_sender: SmsSender
+    push_sender: PushSender
+    video_provider: VideoProvider
     file_storage: FileStorage

@@ -3,6 +3,8 @@ from collections.abc import Sequence
 from cryptography.fernet import Fernet, MultiFernet
 from pydantic import SecretStr
 from sqlalchemy import Dialect, LargeBinary, TypeDecorator
+from sqlalchemy.orm import class_mapper, defer
+from sqlalchemy.orm.interfaces import ORMOption
 
 # Column types are created at import time, before the settings exist, so the keys are process state.
 _cipher: MultiFernet
@@ -31,3 +33,13 @@ class EncryptedText(TypeDecorator[str]):
 
     def process_result_value(self, value: bytes | None, dialect: Dialect) -> str | None:
         return None if value is None else decrypt_bytes(value).decode()
+
+
+def defer_encrypted_columns(*models: type) -> list[ORMOption]:
+    """Loader options for a job's batch, which one value that fails to decrypt would otherwise fail as a whole."""
+    return [
+        defer(attribute.class_attribute)
+        for model in models
+        for attribute in class_mapper(model).column_attrs.values()
+        if isinstance(attribute.expression.type, EncryptedText)
+    ]
