@@ -48,4 +48,5 @@ async def count_appointments(session: AsyncSession, *, dietitian_id: UUID, month
             "end": combine_in_istanbul(get_month_start(month, 1)),
         },
     )
-    return dict.fromkeys(AppointmentStatus, 0) | dict(rows.all())
+    counts = dict(rows.all())
+    return {status: counts.get(status, 0) for status in AppointmentStatus}
