@@ -62,6 +62,5 @@ def build_conflict(appointment: Appointment, client: User) -> ConflictingAppoint
         id=appointment.id,
         start=appointment.start,
         end=appointment.end,
-        status=appointment.status,
         client=PersonRead.model_validate(client),
     )

@@ -1,7 +1,6 @@
-from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Path
+from fastapi import APIRouter
 
 from kivam.auth.dependencies import CurrentDietitian
 from kivam.availability.blocks import add_block, remove_block
@@ -40,8 +39,6 @@ async def create_block(data: BlockCreate, user: CurrentDietitian, session: Datab
     return BlockCreated(**dict(block), conflicting_appointments=conflicts)
 
 
-@router.delete("/blocks/{blockId}", status_code=204)
-async def delete_block(
-    block_id: Annotated[UUID, Path(alias="blockId")], user: CurrentDietitian, session: DatabaseSession
-) -> None:
+@router.delete("/blocks/{block_id}", status_code=204)
+async def delete_block(block_id: UUID, user: CurrentDietitian, session: DatabaseSession) -> None:
     await remove_block(session, dietitian_id=user.id, block_id=block_id)

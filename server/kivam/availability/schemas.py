@@ -6,7 +6,6 @@ from pydantic import Field
 
 from kivam.core.people import PersonRead
 from kivam.core.schemas import ApiModel, PlainText, TimeOfDay, Timestamp
-from kivam.models import AppointmentStatus
 
 MAX_WORKING_RANGE_COUNT = 70
 
@@ -55,7 +54,6 @@ class ConflictingAppointment(ApiModel):
     id: UUID
     start: datetime
     end: datetime
-    status: AppointmentStatus
     client: PersonRead
 
 

@@ -6,6 +6,7 @@ from fastapi import APIRouter, Path, Request, Response
 from kivam.auth.dependencies import CurrentDietitian, CurrentUser
 from kivam.auth.schemas import UserRead
 from kivam.core.context import Context, DatabaseSession, Now
+from kivam.core.months import Month
 from kivam.files.cleanup import FileCleanup
 from kivam.files.pdfs import read_pdf, store_pdf
 from kivam.files.photos import PHOTO_NAME_PATTERN, replace_photo, set_photo_name
@@ -13,9 +14,6 @@ from kivam.files.storage import read_stored_file
 from kivam.files.uploads import UPLOAD_OPENAPI, read_upload
 
 router = APIRouter(tags=["files"])
-
-ProgramId = Annotated[UUID, Path(alias="programId")]
-Month = Annotated[str, Path(pattern=r"^20[0-9]{2}-(0[1-9]|1[0-2])$")]
 
 JPEG_MEDIA_TYPE = "image/jpeg"
 PDF_MEDIA_TYPE = "application/pdf"
@@ -47,9 +45,9 @@ async def download_photo(name: Annotated[str, Path(pattern=PHOTO_NAME_PATTERN)],
     return Response(content, media_type=JPEG_MEDIA_TYPE, headers={"Cache-Control": "private, max-age=604800"})
 
 
-@router.put("/files/programs/{programId}/pdf", status_code=204, openapi_extra=UPLOAD_OPENAPI)
+@router.put("/files/programs/{program_id}/pdf", status_code=204, openapi_extra=UPLOAD_OPENAPI)
 async def upload_program_pdf(
-    program_id: ProgramId,
+    program_id: UUID,
     request: Request,
     user: CurrentDietitian,
     session: DatabaseSession,
@@ -63,10 +61,10 @@ async def upload_program_pdf(
 
 
 @router.get(
-    "/files/programs/{programId}/pdf", response_class=Response, responses=describe_binary_response(PDF_MEDIA_TYPE)
+    "/files/programs/{program_id}/pdf", response_class=Response, responses=describe_binary_response(PDF_MEDIA_TYPE)
 )
 async def download_program_pdf(
-    program_id: ProgramId, user: CurrentDietitian, session: DatabaseSession, context: Context
+    program_id: UUID, user: CurrentDietitian, session: DatabaseSession, context: Context
 ) -> Response:
     content = await read_pdf(session, context.adapters.file_storage, owner=user, program_id=program_id)
     return Response(content, media_type=PDF_MEDIA_TYPE)
