@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { layout, sizes } from '../theme';
+import { layout, sizes, spacing } from '../theme';
 import { Field, type FieldStateProps } from './Field';
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -17,7 +17,7 @@ interface CheckboxProps extends FieldStateProps {
 export function Checkbox({ label, value, onChange, trailing, ...fieldProps }: CheckboxProps) {
   const uncheckedColor = fieldProps.error ? 'danger' : 'textSecondary';
   return (
-    <Field {...fieldProps}>
+    <Field {...fieldProps} style={[styles.field, Boolean(fieldProps.error) && styles.invalid, fieldProps.style]}>
       <View style={layout.rowTight}>
         <Touchable
           role="checkbox"
@@ -42,5 +42,7 @@ export function Checkbox({ label, value, onChange, trailing, ...fieldProps }: Ch
 }
 
 const styles = StyleSheet.create({
+  field: { gap: 0 },
+  invalid: { marginBottom: spacing.sm },
   target: { minHeight: sizes.touchTarget },
 });

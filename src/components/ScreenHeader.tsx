@@ -31,9 +31,7 @@ export function ScreenHeader({ title, actions, onBack }: ScreenHeaderProps) {
             role="heading"
             variant={isTabScreen ? 'title' : 'section'}
             align={isTabScreen ? 'left' : 'center'}
-            numberOfLines={1}
-            adjustsFontSizeToFit
-            minimumFontScale={0.75}
+            numberOfLines={2}
           >
             {title}
           </Text>

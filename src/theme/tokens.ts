@@ -14,7 +14,7 @@ export const colors = {
   textBody: '#DADADA',
   textSecondary: '#A8A8A8',
   textPlaceholder: '#8F8F8F',
-  textDisabled: '#757575',
+  textDisabled: '#858585',
   primary: '#22C55E',
   onPrimary: '#06210F',
   warning: '#FFC107',

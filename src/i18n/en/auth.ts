@@ -6,6 +6,7 @@ export const auth: typeof turkish = {
     phoneLabel: 'Mobile number',
     phoneHint: 'We will text you a 6-digit code.',
     sendCode: 'Send code',
+    links: { terms: 'Terms of use', privacy_notice: 'KVKK notice' },
     support: 'Support',
     supportMessage: 'Write to us if you cannot sign in or have a question.',
     sendEmail: 'Send an email',

@@ -4,6 +4,7 @@ export const auth = {
     phoneLabel: 'Cep telefonu',
     phoneHint: 'Numaranıza 6 haneli bir kod göndereceğiz.',
     sendCode: 'Kod gönder',
+    links: { terms: 'Kullanım koşulları', privacy_notice: 'KVKK metni' },
     support: 'Destek',
     supportMessage: 'Giriş yapamıyorsanız ya da bir sorunuz varsa bize yazın.',
     sendEmail: 'E-posta gönder',
@@ -35,7 +36,7 @@ export const auth = {
       },
       dietitian: {
         title: 'Diyetisyenim',
-        description: 'Randevu ve danışanlarımı yöneteceğim',
+        description: 'Danışanlarımı takip edeceğim',
       },
     },
     nameLabel: 'Ad soyad',

@@ -27,7 +27,7 @@ export function LegalLinks() {
       {(['terms', 'privacy_notice'] as const).map((document) => (
         <FooterLink
           key={document}
-          label={t(`auth.legal.${document}`)}
+          label={t(`auth.welcome.links.${document}`)}
           onPress={() => navigation.navigate('LegalDocument', { document })}
         />
       ))}

@@ -9,10 +9,9 @@ export const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'center',
-    columnGap: spacing.md,
+    columnGap: spacing.lg,
     marginTop: -spacing.xs,
     marginBottom: -spacing.md,
-    marginHorizontal: -spacing.lg,
   },
   link: { minHeight: sizes.touchTarget, minWidth: sizes.touchTarget, justifyContent: 'center' },
 });
