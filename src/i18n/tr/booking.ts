@@ -1,1 +1,26 @@
-export const booking = {};
+export const booking = {
+  title: 'Randevu al',
+  duration: '{{count}} dakika',
+  mode: 'Görüşme türü',
+  note: 'Not (isteğe bağlı)',
+  notePlaceholder: 'Diyetisyeninizin bilmesi gerekenler',
+  terms: 'Diyetisyeniniz onaylayınca haber vereceğiz. Ücreti doğrudan diyetisyeninize ödersiniz.',
+  chooseSlot: 'Devam etmek için bir saat seçin',
+  cancelDeadline: 'Son iptal zamanı: {{time}}',
+  cancelDeadlinePassed: 'İptal süresi geçti; bu randevuyu iptal edemezsiniz.',
+  submit: 'Randevu iste',
+  slots: {
+    previousWeek: 'Önceki hafta',
+    nextWeek: 'Sonraki hafta',
+    morning: 'Sabah',
+    afternoon: 'Öğleden sonra',
+    evening: 'Akşam',
+    count_one: '{{count}} uygun saat',
+    count_other: '{{count}} uygun saat',
+    noneOnDay: 'Bu gün için uygun saat yok',
+    goToDay: 'Uygun güne git: {{day}}',
+    none: 'Uygun saat kalmadı',
+    noneMessage: 'Takvim her gün bir gün ileri açılır. Lütfen daha sonra yeniden bakın.',
+    timeZone: 'Saatler Türkiye saatine göredir.',
+  },
+};

@@ -1,1 +1,34 @@
-export const search = {};
+export const search = {
+  title: 'Diyetisyen bul',
+  nameLabel: 'İsimle ara',
+  filters: {
+    title: 'Filtreler',
+    city: 'Şehir',
+    allCities: 'Tüm şehirler',
+    mode: 'Görüşme',
+    specialty: 'Uzmanlık',
+    minRating: 'Puan',
+    ratingAndAbove: '{{rating}} ve üzeri',
+    remove: '{{label}} filtresini kaldır',
+    clear: 'Filtreleri temizle',
+    showResults: 'Sonuçları göster',
+    showCount_one: '{{count}} diyetisyeni göster',
+    showCount_other: '{{count}} diyetisyeni göster',
+  },
+  sort: {
+    title: 'Sıralama',
+    rating: 'Puana göre',
+    price: 'Fiyata göre',
+    ratingOption: 'En yüksek puan',
+    priceOption: 'En düşük fiyat',
+  },
+  resultCount_one: '{{count}} diyetisyen',
+  resultCount_other: '{{count}} diyetisyen',
+  bothModes: 'Online, yüz yüze',
+  bookSlot: '{{name}} ile randevu al: {{time}}',
+  noMatch: {
+    title: 'Eşleşen diyetisyen yok',
+    message: 'Bir filtreyi kaldırın ya da online görüşme yapan diyetisyenlere bakın.',
+  },
+  noDietitians: { title: 'Henüz diyetisyen yok', message: 'Diyetisyenler profillerini yayımladıkça burada görünecek.' },
+};

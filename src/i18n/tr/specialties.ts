@@ -1,1 +1,18 @@
-export const specialties = {};
+export const specialties = {
+  weight_management: 'Kilo kontrolü',
+  weight_gain: 'Kilo alma',
+  diabetes: 'Diyabet',
+  sports_nutrition: 'Sporcu beslenmesi',
+  pregnancy: 'Gebelik ve emzirme',
+  pediatric: 'Çocuk beslenmesi',
+  pcos: 'PKOS',
+  thyroid: 'Tiroit',
+  digestive_health: 'Sindirim sağlığı',
+  heart_health: 'Kalp sağlığı',
+  kidney_health: 'Böbrek sağlığı',
+  oncology: 'Onkoloji',
+  bariatric: 'Obezite cerrahisi',
+  eating_disorders: 'Yeme bozuklukları',
+  food_allergies: 'Besin alerjileri',
+  plant_based: 'Bitkisel beslenme',
+};

@@ -1,0 +1,1 @@
+export const MODE_ICONS = { online: 'video', in_person: 'map-marker' } as const;

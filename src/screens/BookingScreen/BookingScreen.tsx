@@ -1,0 +1,61 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { hasErrorCode } from '../../api';
+import { Avatar, QueryView, Screen, Skeleton, SkeletonRows, Text, TextField } from '../../components';
+import { ModePicker, SlotPicker, SlotPickerSkeleton } from '../../components/SlotPicker';
+import type { ScreenProps } from '../../navigation';
+import { layout } from '../../theme';
+import { formatLocation } from '../../utils/dietitians';
+import { BookingFooter } from './BookingFooter';
+import { MAX_NOTE_LENGTH, useBookingForm } from './useBookingForm';
+
+export function BookingScreen({ route: { params }, navigation }: ScreenProps<'Booking'>) {
+  const { t } = useTranslation();
+  const booking = useBookingForm(params, ({ id }) => {
+    navigation.replace('AppointmentDetail', { appointmentId: id, justBooked: true });
+  });
+  const { form, dietitianQuery, offer } = booking;
+  const isBookable = offer !== undefined && !hasErrorCode(dietitianQuery.error, 'not_found');
+
+  const skeleton = (
+    <>
+      <SkeletonRows count={1} />
+      <Skeleton height={46} />
+      <SlotPickerSkeleton />
+    </>
+  );
+
+  return (
+    <Screen title={t('booking.title')} footer={isBookable && <BookingFooter booking={booking} />}>
+      <QueryView query={dietitianQuery} skeleton={skeleton}>
+        {(dietitian) => (
+          <>
+            <View style={layout.row}>
+              <Avatar name={dietitian.fullName} photoUrl={dietitian.photoUrl} />
+              <View style={layout.fill}>
+                <Text variant="bodyStrong">{t('common.dietitianName', { name: dietitian.fullName })}</Text>
+                <Text variant="caption" color="textSecondary">
+                  {t('booking.duration', { count: dietitian.slotMinutes })} · {formatLocation(dietitian)}
+                </Text>
+              </View>
+            </View>
+            {offer && <ModePicker dietitian={dietitian} value={offer.mode} onChange={booking.setMode} />}
+            <SlotPicker dietitianId={dietitian.id} value={booking.start} onChange={booking.setStart} />
+            <TextField
+              label={t('booking.note')}
+              placeholder={t('booking.notePlaceholder')}
+              multiline
+              minHeight={68}
+              characterLimit={MAX_NOTE_LENGTH}
+              {...form.bindText('note')}
+            />
+            <Text variant="small" color="textSecondary">
+              {t('booking.terms')}
+            </Text>
+          </>
+        )}
+      </QueryView>
+    </Screen>
+  );
+}

@@ -1,0 +1,81 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { v4 as generateUuid } from 'uuid';
+import { z } from 'zod';
+
+import { hasErrorCode, type Schema } from '../../api';
+import { useBookAppointment, useDietitian, useSlots } from '../../api/dietitians';
+import { useForm, useUnsavedChangesGuard } from '../../hooks';
+import type { RootStackParamList } from '../../navigation';
+import { selectOfferedMode } from '../../utils/dietitians';
+
+export const MAX_NOTE_LENGTH = 500;
+
+export type BookingForm = ReturnType<typeof useBookingForm>;
+
+export function useBookingForm(
+  { dietitianId, start: initialStart, mode: initialMode }: RootStackParamList['Booking'],
+  onBooked: (appointment: Schema<'AppointmentRead'>) => void,
+) {
+  const { t } = useTranslation();
+  const dietitianQuery = useDietitian(dietitianId);
+  const slotsQuery = useSlots(dietitianId);
+  const booking = useBookAppointment();
+  // One id for the whole visit: after a lost response, no retry can create a second appointment.
+  const [appointmentId] = useState(() => generateUuid());
+  const [chosenStart, setChosenStart] = useState(initialStart ?? null);
+  const [chosenMode, setMode] = useState(initialMode);
+
+  const offer = dietitianQuery.data && selectOfferedMode(dietitianQuery.data, chosenMode);
+  // Once submitted, the slot may be missing from the list because this very booking holds it.
+  const isSlotUnlisted =
+    booking.isIdle &&
+    chosenStart !== null &&
+    slotsQuery.isSuccess &&
+    slotsQuery.isFetchedAfterMount &&
+    !slotsQuery.data.days.some((day) => day.slots.includes(chosenStart));
+  const start = isSlotUnlisted || hasErrorCode(booking.error, 'slot_taken', 'slot_invalid') ? null : chosenStart;
+
+  const form = useForm({
+    initialValues: { note: '' },
+    schema: z.object({
+      note: z
+        .string()
+        .trim()
+        .max(MAX_NOTE_LENGTH, t('common.validation.tooLong', { max: MAX_NOTE_LENGTH })),
+    }),
+    async onSubmit({ note }) {
+      if (start && offer) {
+        const appointment = await booking.mutateAsync({
+          id: appointmentId,
+          dietitianId,
+          start,
+          mode: offer.mode,
+          note,
+        });
+        allowLeaving();
+        onBooked(appointment);
+      }
+    },
+  });
+  const allowLeaving = useUnsavedChangesGuard(form.values.note.trim() !== '');
+
+  function setStart(nextStart: string) {
+    if (!form.isSubmitting) {
+      booking.reset();
+      setChosenStart(nextStart);
+    }
+  }
+
+  const submitError = booking.isError ? form.submitError : undefined;
+  return {
+    form,
+    dietitianQuery,
+    offer,
+    setMode,
+    start,
+    setStart,
+    cancelNoticeMinutes: slotsQuery.data?.cancelNoticeMinutes,
+    errorMessage: isSlotUnlisted ? t('errors.slot_invalid') : submitError,
+  };
+}

@@ -1,0 +1,2 @@
+export { DietitianProfileScreen } from './DietitianProfileScreen';
+export { DietitianProfileView } from './DietitianProfileView';

@@ -1,0 +1,26 @@
+import { StyleSheet } from 'react-native';
+
+import { radius, sizes, spacing, tones } from '../../theme';
+
+export const styles = StyleSheet.create({
+  chipRow: { flexGrow: 0, marginHorizontal: -spacing.screen, marginBottom: -spacing.xs },
+  chipRowContent: { gap: spacing.sm, paddingHorizontal: spacing.screen },
+  optionChips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
+  resultsHeader: { marginTop: -spacing.xs, marginBottom: -spacing.sm },
+  card: { gap: spacing.md, padding: 14 },
+  details: { flex: 1, gap: 2 },
+  line: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm },
+  name: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  facts: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 10, marginTop: 2 },
+  tags: { flexDirection: 'row', gap: 6 },
+  slot: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    minHeight: sizes.touchTarget,
+    padding: spacing.xs,
+    borderRadius: radius.slot,
+    backgroundColor: tones.primary.background,
+  },
+  slotTime: { fontSize: 15, fontWeight: '700' },
+});
