@@ -1,3 +1,37 @@
 import type { calendar as turkish } from '../tr/calendar';
 
-export const calendar: typeof turkish = {};
+export const calendar: typeof turkish = {
+  previousWeek: 'Previous week',
+  nextWeek: 'Next week',
+  thisWeek: 'This week',
+  appointmentCount_one: '{{count}} appointment',
+  appointmentCount_other: '{{count}} appointments',
+  longPressHint: 'Dark areas are outside your hours. Press and hold an hour to block it.',
+  noHours: 'No working hours yet',
+  noHoursHint: 'Plan your week so that clients can book you.',
+  emptyDay: 'No appointments on this day.',
+  conflicts_one: '{{count}} appointment falls in the time you closed. It was not cancelled: open it to decide.',
+  conflicts_other: '{{count}} appointments fall in the time you closed. None was cancelled: open each one to decide.',
+  block: {
+    name: 'Blocked',
+    add: 'Block time',
+    addHint: 'Clients cannot book during a block.',
+    allDay: 'All day',
+    startDate: 'Start date',
+    startTime: 'Start time',
+    endDate: 'End date',
+    endTime: 'End time',
+    reason: 'Reason (optional)',
+    reasonPlaceholder: 'Training, leave, a meeting…',
+    reasonHint: 'Only you see it.',
+    submit: 'Add block',
+    added: 'Block added',
+    remove: 'Remove block',
+    removed: 'The block is removed.',
+    errors: {
+      range_reversed: 'The end must be after the start.',
+      block_in_past: 'This time has passed. Choose a later end.',
+      block_too_long: 'A block can last one year at most.',
+    },
+  },
+};

@@ -1,3 +1,36 @@
 import type { workingHours as turkish } from '../tr/workingHours';
 
-export const workingHours: typeof turkish = {};
+export const workingHours: typeof turkish = {
+  title: 'Working hours',
+  saved: 'Your working hours are saved.',
+  savedTitle: 'Hours saved',
+  suggestion: 'We filled in a typical week. Change it as you like.',
+  empty: 'No day is open, so clients cannot book you.',
+  useSuggestion: 'Start from a typical week',
+  slotLength: 'Session length',
+  buffer: 'Break between sessions',
+  decreaseBuffer: 'Shorten the break',
+  increaseBuffer: 'Lengthen the break',
+  week: 'Your week',
+  slotCount_one: '{{count}} slot',
+  slotCount_other: '{{count}} slots',
+  closed: 'Closed',
+  start: 'Start',
+  end: 'End',
+  addRange: 'Add range',
+  removeRange: 'Remove {{range}}',
+  noSlotFits: 'No session fits in this range.',
+  previewFailed: 'The slots could not be previewed.',
+  rangeErrors: {
+    range_reversed: 'The end must be after the start.',
+    range_overlap: 'This overlaps another range on the same day.',
+  },
+  copy: {
+    open: 'Copy to days',
+    title: 'Copy {{day}}’s hours',
+    subtitle: 'This replaces the hours of the days you choose.',
+    weekdays: 'Weekdays',
+    everyDay: 'Every day',
+    submit: 'Copy',
+  },
+};

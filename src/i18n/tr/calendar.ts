@@ -1,1 +1,36 @@
-export const calendar = {};
+export const calendar = {
+  previousWeek: 'Önceki hafta',
+  nextWeek: 'Sonraki hafta',
+  thisWeek: 'Bu hafta',
+  appointmentCount_one: '{{count}} randevu',
+  appointmentCount_other: '{{count}} randevu',
+  longPressHint: 'Koyu alanlar mesai dışıdır. Bir saati kapatmak için üzerine basılı tutun.',
+  noHours: 'Çalışma saatiniz yok',
+  noHoursHint: 'Danışanlar randevu alabilsin diye haftanızı planlayın.',
+  emptyDay: 'Bu gün için randevu yok.',
+  conflicts_one: 'Kapattığınız zamanda {{count}} randevu var. İptal edilmedi; açıp karar verebilirsiniz.',
+  conflicts_other:
+    'Kapattığınız zamanda {{count}} randevu var. Hiçbiri iptal edilmedi; tek tek açıp karar verebilirsiniz.',
+  block: {
+    name: 'Kapalı',
+    add: 'Zaman kapat',
+    addHint: 'Danışanlar bu aralığa randevu alamaz.',
+    allDay: 'Tüm gün',
+    startDate: 'Başlangıç günü',
+    startTime: 'Başlangıç saati',
+    endDate: 'Bitiş günü',
+    endTime: 'Bitiş saati',
+    reason: 'Neden (isteğe bağlı)',
+    reasonPlaceholder: 'Eğitim, izin, toplantı…',
+    reasonHint: 'Yalnızca siz görürsünüz.',
+    submit: 'Randevuya kapat',
+    added: 'Randevuya kapatıldı',
+    remove: 'Randevuya yeniden aç',
+    removed: 'Bu zaman yeniden randevuya açık.',
+    errors: {
+      range_reversed: 'Bitiş, başlangıçtan sonra olmalı.',
+      block_in_past: 'Bu zaman geçmişte kaldı. Daha ileri bir bitiş seçin.',
+      block_too_long: 'Tek seferde en fazla bir yıl kapatabilirsiniz.',
+    },
+  },
+};

@@ -1,0 +1,3 @@
+export * from './ConflictsSheet';
+export * from './OnboardingProgress';
+export * from './Toggle';

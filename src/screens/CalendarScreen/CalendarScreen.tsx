@@ -1,0 +1,93 @@
+import { useCallback, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { CalendarProvider } from 'react-native-calendars';
+
+import { useNow } from '../../api';
+import { useCalendarWeek } from '../../api/calendar';
+import { Fab, IconButton, ListGroup, ListRow, Screen } from '../../components';
+import { useRefetchOnFocus } from '../../hooks';
+import type { TabScreenProps } from '../../navigation';
+import { formatDateRange, shiftDateKey, toDateKey } from '../../utils';
+import { getDefaultBlockStart } from './blockValues';
+import { CalendarSheets, type CalendarSheet } from './CalendarSheets';
+import { styles } from './styles';
+import { WeekBody } from './WeekBody';
+import { WeekHeader } from './WeekHeader';
+import { DAYS_PER_WEEK, getWeekStart, splitIntoDays } from './weekLayout';
+
+const EMPTY_WEEK = { appointments: [], blocks: [], workingRanges: [] };
+
+export function CalendarScreen({ navigation }: TabScreenProps<'Calendar'>) {
+  const { t } = useTranslation();
+  const now = useNow();
+  const currentWeekStart = getWeekStart(now);
+  // Null follows the current week, also when a response corrects the phone's clock.
+  const [selectedWeekStart, setSelectedWeekStart] = useState<string | null>(null);
+  const weekStart = selectedWeekStart ?? currentWeekStart;
+  const [sheet, setSheet] = useState<CalendarSheet | null>(null);
+
+  const query = useCalendarWeek(weekStart);
+  useRefetchOnFocus(query.refetch);
+  const days = useMemo(() => splitIntoDays(weekStart, query.data ?? EMPTY_WEEK), [weekStart, query.data]);
+
+  const shiftWeek = (weekCount: number) => setSelectedWeekStart(shiftDateKey(weekStart, weekCount * DAYS_PER_WEEK));
+  const openDay = useCallback((dateKey: string) => setSheet({ type: 'day', dateKey }), []);
+  const handleDateChanged = useCallback((dateKey: string, source: string) => {
+    if (source === 'weekScroll') {
+      setSelectedWeekStart(getWeekStart(dateKey));
+    }
+  }, []);
+
+  return (
+    <Screen
+      title={formatDateRange(weekStart, shiftDateKey(weekStart, DAYS_PER_WEEK - 1))}
+      actions={
+        <>
+          <IconButton icon="chevron-left" label={t('calendar.previousWeek')} onPress={() => shiftWeek(-1)} />
+          <IconButton icon="chevron-right" label={t('calendar.nextWeek')} onPress={() => shiftWeek(1)} />
+        </>
+      }
+      toolbar={
+        query.data?.workingRanges.length === 0 && (
+          <ListGroup>
+            <ListRow
+              icon="clock-outline"
+              tone="warning"
+              title={t('calendar.noHours')}
+              subtitle={t('calendar.noHoursHint')}
+              onPress={() => navigation.navigate('WorkingHours')}
+            />
+          </ListGroup>
+        )
+      }
+      fab={
+        <Fab
+          label={t('calendar.block.add')}
+          requiresNetwork
+          onPress={() => setSheet({ type: 'newBlock', start: getDefaultBlockStart(weekStart, now) })}
+        />
+      }
+      isScrollable={false}
+    >
+      <CalendarProvider date={weekStart} onDateChanged={handleDateChanged}>
+        <View style={styles.headerRow}>
+          <View style={styles.headerGutter}>
+            {weekStart !== currentWeekStart && (
+              <IconButton
+                icon="calendar-today"
+                color="primary"
+                background="transparent"
+                label={t('calendar.thisWeek')}
+                onPress={() => setSelectedWeekStart(null)}
+              />
+            )}
+          </View>
+          <WeekHeader days={days} today={toDateKey(now)} onDayPress={openDay} />
+        </View>
+        <WeekBody query={query} days={days} now={now} onSwipe={shiftWeek} onOpenSheet={setSheet} />
+      </CalendarProvider>
+      {sheet && <CalendarSheets sheet={sheet} days={days} onOpenSheet={setSheet} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,78 @@
+import { useEffect, useEffectEvent, useMemo, useRef } from 'react';
+import { ScrollView, View } from 'react-native';
+import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
+
+import type { useCalendarWeek } from '../../api/calendar';
+import { QueryView, useRefreshControl, useScreenContentStyle } from '../../components';
+import { layout } from '../../theme';
+import { toDateKey } from '../../utils';
+import { MINUTES_PER_HOUR } from '../../utils/timeOfDay';
+import type { OpenSheet } from './CalendarSheets';
+import { Legend } from './Legend';
+import { styles } from './styles';
+import { GridSkeleton, WeekGrid } from './WeekGrid';
+import { createGridScale, getMinuteOfDay, type CalendarDay } from './weekLayout';
+
+const SWIPE_ACTIVATION_DISTANCE = 24;
+const SWIPE_VERTICAL_TOLERANCE = 16;
+const SWIPE_DISTANCE = 56;
+const MINUTES_ABOVE_NOW = 3 * MINUTES_PER_HOUR;
+
+interface WeekBodyProps {
+  query: ReturnType<typeof useCalendarWeek>;
+  days: CalendarDay[];
+  now: Date;
+  onSwipe(weekCount: number): void;
+  onOpenSheet: OpenSheet;
+}
+
+export function WeekBody({ query, days, now, onSwipe, onOpenSheet }: WeekBodyProps) {
+  const scrollViewRef = useRef<ScrollView>(null);
+  const contentStyle = useScreenContentStyle();
+  const refreshControl = useRefreshControl(query.refetch);
+  const scale = useMemo(() => createGridScale(days), [days]);
+
+  const swipeGesture = usePanGesture({
+    activeOffsetX: [-SWIPE_ACTIVATION_DISTANCE, SWIPE_ACTIVATION_DISTANCE],
+    failOffsetY: [-SWIPE_VERTICAL_TOLERANCE, SWIPE_VERTICAL_TOLERANCE],
+    runOnJS: true,
+    onDeactivate: ({ translationX }) => {
+      if (Math.abs(translationX) >= SWIPE_DISTANCE) {
+        onSwipe(-Math.sign(translationX));
+      }
+    },
+  });
+
+  const scrollToNow = useEffectEvent(() => {
+    const y = scale.getOffset(getMinuteOfDay(toDateKey(now), now) - MINUTES_ABOVE_NOW);
+    scrollViewRef.current?.scrollTo({ y, animated: false });
+  });
+  const isTodayLoaded = query.data !== undefined && days.some((day) => day.dateKey === toDateKey(now));
+  useEffect(() => {
+    if (isTodayLoaded) {
+      scrollToNow();
+    }
+  }, [isTodayLoaded]);
+
+  return (
+    <ScrollView
+      ref={scrollViewRef}
+      refreshControl={refreshControl}
+      indicatorStyle="white"
+      contentContainerStyle={[contentStyle, styles.body]}
+    >
+      <GestureDetector gesture={swipeGesture} touchAction="pan-y">
+        <View collapsable={false} style={layout.stack}>
+          <QueryView query={query} skeleton={<GridSkeleton scale={scale} />}>
+            {() => (
+              <>
+                <WeekGrid days={days} scale={scale} now={now} onOpenSheet={onOpenSheet} />
+                <Legend />
+              </>
+            )}
+          </QueryView>
+        </View>
+      </GestureDetector>
+    </ScrollView>
+  );
+}
