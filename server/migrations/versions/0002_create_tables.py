@@ -29,6 +29,7 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_users")),
         sa.UniqueConstraint("phone", name=op.f("uq_users_phone")),
     )
+    op.create_index(op.f("ix_users_role"), "users", ["role"], unique=False, postgresql_include=["id", "search_name"])
     op.create_table(
         "verification_codes",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -183,6 +184,15 @@ def upgrade() -> None:
         sa.Column("rating_count", sa.Integer(), nullable=False),
         sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_dietitian_profiles_user_id")),
         sa.PrimaryKeyConstraint("user_id", name=op.f("pk_dietitian_profiles")),
+    )
+    op.create_index(op.f("ix_dietitian_profiles_city"), "dietitian_profiles", ["city"], unique=False)
+    op.create_index(
+        "ix_dietitian_profiles_search",
+        "dietitian_profiles",
+        [sa.literal_column("COALESCE(rating_avg, 0::numeric)"), "rating_count", "user_id"],
+        unique=False,
+        postgresql_include=["city", "modes", "specialties", "rating_avg", "price_online", "price_in_person"],
+        postgresql_where=sa.text("published"),
     )
     op.create_table(
         "programs",
@@ -634,6 +644,13 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_programs_dietitian_id_start_date_id"), table_name="programs")
     op.drop_index(op.f("ix_programs_client_id_start_date_id"), table_name="programs")
     op.drop_table("programs")
+    op.drop_index(
+        "ix_dietitian_profiles_search",
+        table_name="dietitian_profiles",
+        postgresql_include=["city", "modes", "specialties", "rating_avg", "price_online", "price_in_person"],
+        postgresql_where=sa.text("published"),
+    )
+    op.drop_index(op.f("ix_dietitian_profiles_city"), table_name="dietitian_profiles")
     op.drop_table("dietitian_profiles")
     op.drop_index(op.f("ix_client_records_client_id"), table_name="client_records")
     op.drop_table("client_records")
@@ -650,4 +667,5 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_verification_codes_ip_hash"), table_name="verification_codes")
     op.drop_index(op.f("ix_verification_codes_created_at"), table_name="verification_codes")
     op.drop_table("verification_codes")
+    op.drop_index(op.f("ix_users_role"), table_name="users", postgresql_include=["id", "search_name"])
     op.drop_table("users")
