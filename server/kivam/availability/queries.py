@@ -1,6 +1,6 @@
 """A dietitian's schedule as one JSON column, so that any SELECT of profiles can carry it without another query."""
 
-from datetime import datetime, timedelta
+from datetime import datetime, time, timedelta
 from typing import Any
 from uuid import UUID
 
@@ -14,7 +14,7 @@ from kivam.models import ACTIVE_STATUSES, Appointment, Block, DietitianProfile, 
 # Longer than a slot plus its buffer. Appointments can then be selected by a range of their indexed `start`.
 BUSY_WINDOW_MARGIN = timedelta(hours=2)
 
-schedule_adapter = TypeAdapter(Schedule)
+schedule_adapter = TypeAdapter(tuple[int, int, list[tuple[int, time, time]], list[tuple[datetime, datetime]]])
 
 
 def build_row_array(*columns: SQLColumnExpression[Any], conditions: list[ColumnElement[bool]]) -> ColumnElement[Any]:
@@ -71,4 +71,4 @@ def build_schedule_parameters(
 
 
 def parse_schedule(schedule_json: str) -> Schedule:
-    return schedule_adapter.validate_json(schedule_json)
+    return Schedule(*schedule_adapter.validate_json(schedule_json))

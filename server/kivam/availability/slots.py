@@ -25,13 +25,14 @@ class BusyInterval(NamedTuple):
 class Schedule(NamedTuple):
     slot_minutes: int
     buffer_minutes: int
-    working_ranges: Sequence[WorkingRange]
-    busy_intervals: Sequence[BusyInterval] = ()
+    working_ranges: Sequence[tuple[int, time, time]]
+    """Each has the fields of `WorkingRange`. Plain tuples are allowed because they parse several times faster."""
+    busy_intervals: Sequence[tuple[datetime, datetime]] = ()
 
 
-def list_bookable_dates(now: datetime) -> list[date]:
+def generate_bookable_dates(now: datetime) -> Iterator[date]:
     today = get_istanbul_date(now)
-    return [today + timedelta(days=offset) for offset in range(BOOKING_HORIZON.days + 1)]
+    return (today + timedelta(days=offset) for offset in range(BOOKING_HORIZON.days + 1))
 
 
 def generate_day_grid(schedule: Schedule, day: date) -> Iterator[datetime]:
@@ -39,9 +40,10 @@ def generate_day_grid(schedule: Schedule, day: date) -> Iterator[datetime]:
     slot_length = timedelta(minutes=schedule.slot_minutes)
     step = slot_length + timedelta(minutes=schedule.buffer_minutes)
     weekday = day.isoweekday()
-    for working_range in sorted(entry for entry in schedule.working_ranges if entry.weekday == weekday):
-        start = combine_in_istanbul(day, working_range.start)
-        last_start = combine_in_istanbul(day, working_range.end) - slot_length
+    day_ranges = [(start, end) for range_weekday, start, end in schedule.working_ranges if range_weekday == weekday]
+    for range_start, range_end in sorted(day_ranges):
+        start = combine_in_istanbul(day, range_start)
+        last_start = combine_in_istanbul(day, range_end) - slot_length
         while start <= last_start:
             yield start
             start += step
@@ -59,14 +61,14 @@ def filter_free_slots(schedule: Schedule, starts: Iterable[datetime]) -> Iterato
     buffer = timedelta(minutes=schedule.buffer_minutes)
     buffered_length = timedelta(minutes=schedule.slot_minutes) + buffer
     intervals = iter(sorted(schedule.busy_intervals))
-    interval = next(intervals, None)
+    busy_start, busy_end = next(intervals, (None, None))
     for start in starts:
-        while interval is not None and interval.end + buffer <= start:
-            interval = next(intervals, None)
-        if interval is None or start + buffered_length <= interval.start:
+        while busy_end is not None and busy_end + buffer <= start:
+            busy_start, busy_end = next(intervals, (None, None))
+        if busy_start is None or start + buffered_length <= busy_start:
             yield start
 
 
 def generate_slots(schedule: Schedule, now: datetime) -> Iterator[datetime]:
     """Yield every bookable start in order. The iterator is lazy, so taking the first few is cheap."""
-    return filter_free_slots(schedule, generate_candidate_slots(schedule, list_bookable_dates(now), now))
+    return filter_free_slots(schedule, generate_candidate_slots(schedule, generate_bookable_dates(now), now))

@@ -2,6 +2,7 @@ from decimal import Decimal
 from enum import StrEnum
 from uuid import UUID
 
+from sqlalchemy import Index, text
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlmodel import Field, SQLModel
 
@@ -36,6 +37,18 @@ class DietitianProfile(SQLModel, table=True):
     """Created empty at sign-up. Its row is also the lock of the dietitian's schedule."""
 
     __tablename__ = "dietitian_profiles"
+    __table_args__ = (
+        # In search's default order, and with every column that it filters or sorts by, so that no bio is read.
+        Index(
+            "ix_dietitian_profiles_search",
+            text("COALESCE(rating_avg, 0::numeric)"),
+            "rating_count",
+            "user_id",
+            postgresql_include=["city", "modes", "specialties", "rating_avg", "price_online", "price_in_person"],
+            postgresql_where=text("published"),
+        ),
+        Index(None, "city"),
+    )
 
     user_id: UUID = Field(foreign_key="users.id", primary_key=True)
     bio: str = ""

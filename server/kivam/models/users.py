@@ -1,7 +1,7 @@
 from datetime import datetime
 from enum import StrEnum
 
-from sqlalchemy import Column, Computed, String
+from sqlalchemy import Column, Computed, Index, String
 from sqlmodel import Field
 
 from kivam.models.base import Entity, build_enum_type
@@ -25,6 +25,8 @@ class User(Entity, table=True):
     """A deleted user keeps the row, with no phone and an empty name, so that appointments still refer to it."""
 
     __tablename__ = "users"
+    # Searching dietitians by name then reads no client's row.
+    __table_args__ = (Index(None, "role", postgresql_include=["id", "search_name"]),)
 
     phone: str | None = Field(unique=True)
     role: Role = Field(sa_type=build_enum_type(Role))

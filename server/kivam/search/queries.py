@@ -3,7 +3,7 @@ from typing import Annotated, Any
 from uuid import UUID
 
 from pydantic import Field
-from sqlalchemy import ColumnElement, Select, any_, bindparam, case, func, literal, or_, select, true
+from sqlalchemy import ColumnElement, Select, any_, bindparam, case, func, literal, literal_column, or_, select, true
 from sqlmodel import col
 
 from kivam.availability.queries import SCHEDULE_JSON
@@ -17,8 +17,6 @@ TITLE_WORDS = {"dyt", "dyt.", "diyetisyen"}
 
 SortInteger = Annotated[int, Field(ge=0, lt=2**31)]
 SortRating = Annotated[Decimal, Field(ge=0, le=5, decimal_places=1)]
-RATING_KEY = tuple[SortRating, SortInteger, UUID]
-PRICE_KEY = tuple[SortInteger, SortInteger, UUID]
 
 
 def build_mode_filter(mode: Mode) -> ColumnElement[bool]:
@@ -31,7 +29,8 @@ OFFERED_PRICES = {
     Mode.IN_PERSON: case((build_mode_filter(Mode.IN_PERSON), col(DietitianProfile.price_in_person))),
 }
 LOWEST_PRICE = func.least(*OFFERED_PRICES.values())
-SORT_RATING = func.coalesce(col(DietitianProfile.rating_avg), 0)
+# A bound 0 would not match the expression of the index ix_dietitian_profiles_search.
+SORT_RATING = func.coalesce(col(DietitianProfile.rating_avg), literal_column("0"))
 
 SELECT_DIETITIANS: Select[*tuple[Any, ...]] = select(
     col(DietitianProfile.user_id).label("id"),
@@ -72,15 +71,21 @@ def build_search_conditions(query: DietitianQuery) -> list[ColumnElement[bool]]:
     return conditions
 
 
-def build_sort_order(query: DietitianQuery) -> tuple[ColumnElement[Any], Keyset]:
-    """Return the sort value, and the keyset over (sort value, rating_count, user_id)."""
-    is_by_rating = query.sort is DietitianSort.RATING
-    sort_price = OFFERED_PRICES[query.mode] if query.mode else LOWEST_PRICE
-    sort_value = SORT_RATING if is_by_rating else sort_price
-    return sort_value, Keyset(
-        sort_value,
-        col(DietitianProfile.rating_count),
-        col(DietitianProfile.user_id),
-        key_type=RATING_KEY if is_by_rating else PRICE_KEY,
-        is_descending=is_by_rating,
-    )
+class SortOrder:
+    """Orders by `value`, then by review count and id."""
+
+    def __init__(self, value: ColumnElement[Any], *, key_type: Any, is_descending: bool = False) -> None:
+        tie_breakers = col(DietitianProfile.rating_count), col(DietitianProfile.user_id)
+        self.keyset = Keyset(value, *tie_breakers, key_type=key_type, is_descending=is_descending)
+        self.statement = SELECT_DIETITIANS.add_columns(value.label("sort_value"))
+
+
+RATING_ORDER = SortOrder(SORT_RATING, key_type=tuple[SortRating, SortInteger, UUID], is_descending=True)
+PRICE_ORDERS = {
+    mode: SortOrder(price, key_type=tuple[SortInteger, SortInteger, UUID])
+    for mode, price in [(None, LOWEST_PRICE), *OFFERED_PRICES.items()]
+}
+
+
+def get_sort_order(query: DietitianQuery) -> SortOrder:
+    return RATING_ORDER if query.sort is DietitianSort.RATING else PRICE_ORDERS[query.mode]

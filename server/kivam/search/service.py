@@ -17,7 +17,7 @@ from kivam.search.queries import (
     IS_VISIBLE_TO_VIEWER,
     SELECT_DIETITIANS,
     build_search_conditions,
-    build_sort_order,
+    get_sort_order,
 )
 from kivam.search.schemas import DietitianPage, DietitianQuery, DietitianRead, DietitianSummary, StarCount
 
@@ -43,12 +43,11 @@ def list_next_slots(schedule_json: str, now: datetime) -> list[datetime]:
 
 async def find_dietitians(session: AsyncSession, *, query: DietitianQuery, now: datetime) -> DietitianPage:
     conditions = build_search_conditions(query)
-    sort_value, keyset = build_sort_order(query)
+    order = get_sort_order(query)
+    keyset = order.keyset
     # Paging the ids first keeps the user join and the schedule subqueries to one page of rows.
     page = keyset.select_page(select(col(DietitianProfile.user_id)).where(*conditions), query).correlate(None)
-    statement = SELECT_DIETITIANS.add_columns(sort_value.label("sort_value")).where(
-        col(DietitianProfile.user_id).in_(page)
-    )
+    statement = order.statement.where(col(DietitianProfile.user_id).in_(page))
     connection = await session.connection()
     result = await connection.execute(
         keyset.select_page(statement, query), build_schedule_parameters(now, now + BOOKING_HORIZON)

@@ -6,7 +6,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from kivam.availability.queries import build_schedule_parameters, parse_schedule
 from kivam.availability.service import SELECT_SCHEDULE
-from kivam.availability.slots import BOOKING_HORIZON, Schedule, generate_slots, list_bookable_dates
+from kivam.availability.slots import BOOKING_HORIZON, Schedule, generate_bookable_dates, generate_slots
 from kivam.core.errors import NotFoundError
 from kivam.models import ACTIVE_STATUSES, Appointment
 from kivam.search.queries import IS_VISIBLE_TO_VIEWER
@@ -47,7 +47,7 @@ async def load_visible_schedule(
 
 
 def list_slot_days(schedule: Schedule, now: datetime) -> list[SlotDay]:
-    slots_by_date: dict[date, list[datetime]] = {day: [] for day in list_bookable_dates(now)}
+    slots_by_date: dict[date, list[datetime]] = {day: [] for day in generate_bookable_dates(now)}
     for start in generate_slots(schedule, now):
         slots_by_date[start.date()].append(start)
     return [SlotDay(date=day, slots=slots) for day, slots in slots_by_date.items()]
