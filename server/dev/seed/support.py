@@ -25,10 +25,10 @@ async def seed_support(state: SeedState) -> None:
             ),
             SupportTicket(
                 user_id=state.demo_dietitian.id,
-                subject="Belge doğrulaması",
-                message="Belge numaramı profilime ekledim. Doğrulama için başka bir şey göndermem gerekiyor mu?",
+                subject="Diploma doğrulaması",
+                message="Diploma numaramı profilime ekledim. Doğrulama için başka bir şey göndermem gerekiyor mu?",
                 status=TicketStatus.CLOSED,
-                reply="Merhaba Elif Hanım, belgenizi kontrol ettik. Doğrulama rozeti artık profilinizde görünüyor.",
+                reply="Merhaba Elif Hanım, kaydınızı kontrol ettik. Doğrulama rozeti artık profilinizde görünüyor.",
                 created_at=state.now - timedelta(days=40),
                 replied_at=state.now - timedelta(days=39),
             ),

@@ -7,11 +7,13 @@ from sqlmodel.sql.expression import SelectOfScalar
 
 from kivam.core.errors import NotFoundError
 from kivam.core.pagination import Keyset, Page, PageQuery
+from kivam.core.schemas import Timestamp
+from kivam.files.uploads import lock_active_user
 from kivam.models import Appointment, SupportTicket, User
 from kivam.support.schemas import TicketCreate, TicketRead
 
 NEWEST_FIRST = Keyset(
-    col(SupportTicket.created_at), col(SupportTicket.id), key_type=tuple[datetime, UUID], is_descending=True
+    col(SupportTicket.created_at), col(SupportTicket.id), key_type=tuple[Timestamp, UUID], is_descending=True
 )
 
 
@@ -33,6 +35,7 @@ async def get_ticket(session: AsyncSession, *, user: User, ticket_id: UUID) -> S
 
 
 async def create_ticket(session: AsyncSession, *, user: User, data: TicketCreate, now: datetime) -> SupportTicket:
+    await lock_active_user(session, user)
     if data.appointment_id is not None:
         own_appointment = select(Appointment.id).where(
             Appointment.id == data.appointment_id,

@@ -1,0 +1,73 @@
+import asyncio
+
+import pytest
+from sqlalchemy import text
+
+from kivam.appointments.booking import request_appointment
+from kivam.appointments.schemas import AppointmentCreate
+from kivam.files.cleanup import FileCleaner
+from kivam.models import Appointment, ClientRecord, SupportTicket, User, VerificationAction
+from kivam.users.deletion import erase_account
+
+BLOCKED_STATEMENT = text("SELECT FROM pg_locks WHERE NOT granted AND pg_backend_pid() = ANY(pg_blocking_pids(pid))")
+
+
+async def start_blocked_request(session, request):
+    """Return the task of `request` once it waits for a lock of `session`."""
+    task = asyncio.create_task(request)
+    while (await session.exec(BLOCKED_STATEMENT)).first() is None:
+        assert not task.done(), f"request finished without waiting for a lock: {task.result()}"
+    return task
+
+
+@pytest.fixture
+def booking_body(dietitian):
+    return {"dietitianId": str(dietitian.id), "start": "2027-03-03T10:00:00+03:00", "mode": "online", "note": "PCOS"}
+
+
+@pytest.fixture
+def send_during_deletion(context, database, clock):
+    """Run `request` against an uncommitted deletion of `user`, and return its response after the commit."""
+
+    async def send_request(user, request):
+        async with database.begin_transaction() as session:
+            cleaner = FileCleaner(context, background_tasks=None)
+            await erase_account(session, cleaner, user=await session.get(User, user.id), now=clock.now)
+            task = await start_blocked_request(session, request)
+        return await task
+
+    return send_request
+
+
+async def test_deletion_erases_a_booking_that_commits_first(
+    database, factory, clock, sign_in, client, user, booking_body
+):
+    deleting_api = await sign_in(user, VerificationAction.DELETE_ACCOUNT)
+
+    async with database.begin_transaction() as session:
+        await request_appointment(session, client_id=client.id, data=AppointmentCreate(**booking_body), now=clock.now)
+        deletion = await start_blocked_request(session, deleting_api.delete("/users/me"))
+    await deletion
+
+    [appointment] = await factory.find_rows(Appointment)
+    assert (appointment.status, appointment.note) == (f"cancelled_by_{user.role}", None)
+    assert await factory.find_rows(ClientRecord) == []
+
+
+async def test_booking_during_a_deletion_is_refused(send_during_deletion, factory, client_api, user, booking_body):
+    response = await send_during_deletion(user, client_api.post("/appointments", json=booking_body))
+
+    appointments = await factory.find_rows(Appointment)
+    assert (response.status_code, appointments) == (404, [])
+
+
+async def test_ticket_during_a_deletion_is_refused(send_during_deletion, factory, client_api, client):
+    await send_during_deletion(client, client_api.post("/tickets", json={"subject": "Soru", "message": "Merhaba"}))
+
+    assert await factory.find_rows(SupportTicket) == []
+
+
+async def test_rename_during_a_deletion_restores_no_name(send_during_deletion, factory, client_api, client):
+    await send_during_deletion(client, client_api.patch("/users/me", json={"fullName": "Deniz Kaya"}))
+
+    assert [user.full_name for user in await factory.find_rows(User)] == [""]

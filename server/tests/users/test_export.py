@@ -1,0 +1,85 @@
+import json
+
+from kivam.models import AppointmentStatus
+from tests.users import history as markers
+from tests.users.history import create_history, find_markers
+
+
+async def fetch_export(api):
+    return (await api.get("/users/me/export")).raise_for_status().json()
+
+
+async def test_client_export_has_only_the_texts_that_a_client_sees(history, client_api):
+    export = await fetch_export(client_api)
+
+    assert find_markers(json.dumps(export)) == (
+        {"booking-note", "cancel-reason", "review-comment"}
+        | markers.ASSIGNED_PROGRAM_MARKERS
+        | markers.CLIENT_MARKERS - {"client-photo"}
+    )
+
+
+async def test_dietitian_export_has_every_text_of_the_practice(history, dietitian_api):
+    export = await fetch_export(dietitian_api)
+
+    assert markers.ALL_MARKERS - find_markers(json.dumps(export)) == markers.CLIENT_MARKERS | {
+        "host-url",
+        "guest-url",
+        "dietitian-photo",
+        "program-pdf",
+        "report-pdf",
+    }
+
+
+async def test_export_has_no_text_of_other_users(history, factory, sign_in, user):
+    stranger = await (factory.make_client if user.role == "client" else factory.make_dietitian)("Can Demir")
+
+    assert find_markers(json.dumps(await fetch_export(await sign_in(stranger)))) == set()
+
+
+async def test_export_states_the_account_and_its_accepted_texts(client_api, client):
+    assert (await fetch_export(client_api))["account"] == {
+        "id": str(client.id),
+        "phone": client.phone,
+        "role": "client",
+        "fullName": "Deniz Yılmaz",
+        "photoUrl": None,
+        "locale": "tr",
+        "createdAt": "2027-03-01T04:00:00Z",
+        "termsVersion": client.terms_version,
+        "acceptedTermsAt": "2027-03-01T04:00:00Z",
+        "noticeVersion": client.notice_version,
+        "acknowledgedNoticeAt": "2027-03-01T04:00:00Z",
+    }
+
+
+async def test_meals_are_grouped_by_program_and_day(history, client_api):
+    assert [program["days"] for program in (await fetch_export(client_api))["programs"]] == [
+        [{"dayIndex": 2, "meals": [{"name": "assigned-meal", "time": "08:00", "items": "assigned-items"}]}]
+    ]
+
+
+async def test_record_has_its_measurements(history, dietitian_api):
+    [record] = (await fetch_export(dietitian_api))["practice"]["records"]
+
+    assert [(item["date"], item["weightKg"]) for item in record["measurements"]] == [("2027-03-01", 72.5)]
+
+
+async def test_client_phone_is_withheld_until_a_booking_is_confirmed(factory, dietitian_api, client, dietitian):
+    await factory.make_appointment(client, dietitian, status=AppointmentStatus.PENDING)
+
+    assert client.phone not in json.dumps(await fetch_export(dietitian_api))
+
+
+async def test_statement_count_does_not_grow_with_the_data(
+    factory, adapters, dietitian_api, client, dietitian, executed_statements
+):
+    executed_statements.clear()
+    await fetch_export(dietitian_api)
+    expected_count = len(executed_statements)
+    await create_history(factory, adapters.file_storage, client, dietitian)
+    executed_statements.clear()
+
+    await fetch_export(dietitian_api)
+
+    assert len(executed_statements) == expected_count

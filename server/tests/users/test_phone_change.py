@@ -1,0 +1,83 @@
+import pytest
+
+from kivam.models import VerificationAction
+from tests.users.phone_verification import verify_phone
+
+NEW_PHONE = "+905329998877"
+
+
+@pytest.fixture
+async def verified_api(sign_in, client):
+    """A session that has verified the current number, then `NEW_PHONE`."""
+    api = await sign_in(client)
+    await verify_phone(api, client.phone, "change_phone")
+    await verify_phone(api, NEW_PHONE, "confirm_new_phone")
+    return api
+
+
+async def change_phone(api, phone=NEW_PHONE):
+    return await api.put("/users/me/phone", json={"phone": phone})
+
+
+@pytest.mark.parametrize("typed_phone", [NEW_PHONE, "0 (532) 999-88-77"])
+async def test_both_verifications_allow_the_change(verified_api, typed_phone):
+    await change_phone(verified_api, typed_phone)
+
+    assert (await verified_api.get("/users/me")).json()["phone"] == NEW_PHONE
+
+
+@pytest.mark.parametrize(
+    ("actions", "expected_fields"),
+    [
+        ([], None),
+        ([VerificationAction.CONFIRM_NEW_PHONE], None),
+        ([VerificationAction.CHANGE_PHONE], {"phone": "verification_required"}),
+    ],
+)
+async def test_error_identifies_the_missing_verification(sign_in, client, actions, expected_fields):
+    error = (await change_phone(await sign_in(client, *actions), client.phone)).json()
+
+    assert (error["code"], error.get("fields")) == ("verification_required", expected_fields)
+
+
+async def test_verification_covers_only_its_own_number(verified_api):
+    assert (await change_phone(verified_api, "+905321112233")).json()["code"] == "verification_required"
+
+
+async def test_verifications_expire(verified_api, clock):
+    clock.advance_time(minutes=10)
+
+    assert (await change_phone(verified_api)).json()["code"] == "verification_required"
+
+
+async def test_number_of_another_account_is_refused(verified_api, factory):
+    await factory.make_client("Can Demir", phone=NEW_PHONE)
+
+    response = await change_phone(verified_api)
+
+    assert (response.status_code, response.json()["code"]) == (409, "phone_taken")
+
+
+async def test_change_revokes_only_the_users_other_sessions(verified_api, client_api, dietitian_api):
+    await change_phone(verified_api)
+
+    statuses = [(await api.get("/users/me")).status_code for api in (verified_api, client_api, dietitian_api)]
+    assert statuses == [200, 401, 200]
+
+
+async def test_retry_succeeds(verified_api):
+    await change_phone(verified_api)
+
+    assert (await change_phone(verified_api)).status_code == 200
+
+
+async def test_new_number_signs_in_to_the_same_account(verified_api, api, client):
+    await change_phone(verified_api)
+
+    assert (await verify_phone(api, NEW_PHONE, "sign_in"))["user"]["id"] == str(client.id)
+
+
+async def test_old_number_has_no_account(verified_api, api, client):
+    await change_phone(verified_api)
+
+    assert (await verify_phone(api, client.phone, "sign_in"))["user"] is None
