@@ -1,5 +1,5 @@
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement, ReactNode, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, FlatList, StyleSheet, type FlatListProps } from 'react-native';
 
@@ -15,6 +15,7 @@ interface PagedListProps<Item> extends Omit<FlatListProps<Item>, 'data'> {
   query: UseInfiniteQueryResult<{ items: Item[] }>;
   emptyState: ReactElement;
   skeleton?: ReactNode;
+  ref?: Ref<FlatList<Item>>;
 }
 
 /** A virtualized list with infinite scroll, pull to refresh and every query state, for a non-scrolling `Screen`. */
