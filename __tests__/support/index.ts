@@ -2,3 +2,4 @@ export * from './fakeDevice';
 export * from './render';
 export * from './server';
 export * from './users';
+export { FakeSocket } from './socket';

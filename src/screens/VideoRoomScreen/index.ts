@@ -1,0 +1,1 @@
+export { VideoRoomScreen as default } from './VideoRoomScreen';
