@@ -1,1 +1,21 @@
-export const reviews = {};
+export const reviews = {
+  rate: 'Değerlendir',
+  title: 'Görüşme nasıldı?',
+  rating: 'Puan',
+  starLabels: {
+    unrated: 'Puan vermek için dokunun',
+    veryPoor: 'Çok kötü',
+    poor: 'Kötü',
+    fair: 'Fena değil',
+    good: 'İyi',
+    excellent: 'Çok iyi',
+  },
+  starsRequired: 'Lütfen bir puan seçin.',
+  comment: 'Yorumunuz (isteğe bağlı)',
+  commentHint: 'Yorumunuz, adınız ve soyadınızın baş harfiyle herkese görünür. Sağlık bilginizi yazmayın.',
+  submit: 'Değerlendirmeyi gönder',
+  saved: 'Teşekkürler, değerlendirmeniz kaydedildi',
+  ownReview: 'Değerlendirmeniz',
+  edit: 'Değerlendirmeyi düzenle',
+  editDeadline: 'Son düzenleme zamanı: {{time}}',
+};

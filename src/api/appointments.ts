@@ -1,0 +1,97 @@
+import { useMutation, useQuery, useQueryClient, type InfiniteData, type QueryClient } from '@tanstack/react-query';
+
+import { api, queryRoots, useInvalidateQueries, usePagedQuery, type QueryParameters, type Schema } from '.';
+
+export type Appointment = Schema<'AppointmentRead'>;
+export type AppointmentAction = Schema<'AppointmentAction'>;
+export type AppointmentFilter = Omit<QueryParameters<'/appointments'>, 'cursor'>;
+
+const STATUS_ACTION_PATHS = {
+  confirm: '/appointments/{appointment_id}/confirm',
+  decline: '/appointments/{appointment_id}/decline',
+  complete: '/appointments/{appointment_id}/complete',
+  no_show: '/appointments/{appointment_id}/no-show',
+} as const;
+
+/** The dietitian's actions that take no input. */
+export type StatusAction = keyof typeof STATUS_ACTION_PATHS;
+
+const LIST_KEY = [...queryRoots.appointments, 'list'];
+
+const buildDetailKey = (appointmentId: string) => [...queryRoots.appointments, appointmentId];
+
+/** The copy in the most recently loaded list that has one. */
+function findListedAppointment(queryClient: QueryClient, appointmentId: string): Appointment | undefined {
+  return queryClient
+    .getQueryCache()
+    .findAll({ queryKey: LIST_KEY })
+    .sort((first, second) => second.state.dataUpdatedAt - first.state.dataUpdatedAt)
+    .flatMap(({ queryKey }) => queryClient.getQueryData<InfiniteData<{ items: Appointment[] }>>(queryKey)?.pages ?? [])
+    .flatMap((page) => page.items)
+    .find(({ id }) => id === appointmentId);
+}
+
+export function useAppointments(filter: AppointmentFilter) {
+  return usePagedQuery({
+    queryKey: [...LIST_KEY, filter],
+    fetchPage: (cursor, signal) => api.get('/appointments', { query: { ...filter, cursor }, signal }),
+  });
+}
+
+export function useAppointment(appointmentId: string) {
+  const queryClient = useQueryClient();
+  return useQuery({
+    queryKey: buildDetailKey(appointmentId),
+    queryFn: ({ signal }) =>
+      api.get('/appointments/{appointment_id}', { path: { appointment_id: appointmentId }, signal }),
+    initialData: () => findListedAppointment(queryClient, appointmentId),
+  });
+}
+
+function useAppointmentMutation<Variables>(mutationFn: (variables: Variables) => Promise<Appointment>) {
+  const queryClient = useQueryClient();
+  const invalidate = useInvalidateQueries();
+  const refreshViews = () =>
+    invalidate('appointments', 'calendar', 'dashboard', 'dietitians', 'ledger', 'records', 'reports', 'slots');
+
+  return useMutation({
+    mutationFn,
+    // Staying pending until the lists are fresh keeps an outdated row's buttons disabled.
+    onSuccess: (appointment) => {
+      queryClient.setQueryData(buildDetailKey(appointment.id), appointment);
+      return refreshViews();
+    },
+    // A refusal usually means that the screen is out of date.
+    onError: () => void refreshViews(),
+  });
+}
+
+export function useChangeStatus(appointmentId: string) {
+  return useAppointmentMutation((action: StatusAction) =>
+    api.post(STATUS_ACTION_PATHS[action], { path: { appointment_id: appointmentId } }),
+  );
+}
+
+export function useCancelAppointment(appointmentId: string) {
+  return useAppointmentMutation((body: Schema<'CancelRequest'>) =>
+    api.post('/appointments/{appointment_id}/cancel', { path: { appointment_id: appointmentId }, body }),
+  );
+}
+
+export function useRescheduleAppointment(appointmentId: string) {
+  return useAppointmentMutation((body: Schema<'RescheduleRequest'>) =>
+    api.post('/appointments/{appointment_id}/reschedule', { path: { appointment_id: appointmentId }, body }),
+  );
+}
+
+export function useBookFollowUp(recordId: string) {
+  return useAppointmentMutation((body: Schema<'FollowUpCreate'>) =>
+    api.post('/records/{record_id}/appointments', { path: { record_id: recordId }, body }),
+  );
+}
+
+export function useSaveReview(appointmentId: string) {
+  return useAppointmentMutation((body: Schema<'ReviewUpdate'>) =>
+    api.put('/appointments/{appointment_id}/review', { path: { appointment_id: appointmentId }, body }),
+  );
+}
