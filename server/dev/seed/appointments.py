@@ -101,13 +101,13 @@ def add_demo_practice(state: SeedState, builder: AppointmentBuilder) -> None:
             builder.add_appointment(client, start, past_status if has_ended else Status.CONFIRMED)
     for _, appointment in sorted(builder.appointments.items(), reverse=True):
         is_regular_visit = appointment["status"] is Status.COMPLETED and appointment["client_id"] in last_visit_offsets
-        if is_regular_visit and random.random() < 0.12:
-            builder.add_review(appointment, random.choices([5, 4, 3], [90, 9, 1])[0])
+        if is_regular_visit and random.random() < 0.3:
+            builder.add_review(appointment, random.choices([5, 4, 3], [95, 4, 1])[0])
 
 
 def add_reviewed_history(state: SeedState, builder: AppointmentBuilder, *, review_count: int) -> None:
     random = state.random
-    star_weights = [random.randint(45, 95), 18, random.randint(1, 8)]
+    star_weights = [random.randint(35, 70), 22, random.randint(2, 9)]
     start = state.now - timedelta(days=1)
     for client in random.sample(state.clients[1:], review_count):
         start = next(builder.iterate_free_starts(start - timedelta(hours=random.randint(30, 260)), step=-1))

@@ -96,7 +96,7 @@ async def move_appointment(
     transition = require_transition(appointment, role=Role.CLIENT, action=AppointmentAction.RESCHEDULE, now=now)
     end = await check_slot(session, profile=profile, start=start, now=now, ignored_appointment_id=appointment.id)
     moved_fields = {"start": start, "end": end, "response_deadline": compute_response_deadline(start=start, now=now)}
-    moved_appointment = Appointment(**appointment.model_dump() | moved_fields | {"status": transition.target})
+    moved_appointment = Appointment.model_validate(appointment, update={**moved_fields, "status": transition.target})
     await check_client_limits(session, appointment=moved_appointment, now=now)
     await require_verification(session, principal=principal, action=VerificationAction.CANCEL_APPOINTMENT, now=now)
     appointment.sqlmodel_update(moved_fields)

@@ -1,13 +1,15 @@
 """Appointments as one user sees them."""
 
+from collections.abc import Iterable
 from datetime import datetime, timedelta
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Row, Select, and_, bindparam, select
+from sqlalchemy import ColumnElement, and_, bindparam
 from sqlalchemy.orm import aliased
 from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
+from sqlmodel.sql.expression import Select
 
 from kivam.appointments.schemas import AppointmentPeriod, AppointmentQuery, AppointmentRead
 from kivam.appointments.views import build_appointment_read
@@ -44,7 +46,7 @@ def build_base_statement(role: Role) -> AppointmentSelect:
         IS_ROOM_READY.label("is_room_ready"),
     ]
     return (
-        select(*columns)
+        Select(*columns)
         .select_from(Appointment)
         .join(other_party, col(other_party.id) == other_party_id)
         .outerjoin(DietitianProfile, col(DietitianProfile.user_id) == Appointment.dietitian_id)
@@ -79,8 +81,7 @@ async def find_appointments(
     session: AsyncSession, statement: AppointmentSelect, *, viewer: User, now: datetime, **parameters: object
 ) -> list[AppointmentRead]:
     """Run a `statement` derived from `BASE_STATEMENTS[viewer.role]`, with `parameters` for its own bindparams."""
-    result = await session.exec(statement, params={"viewer_id": viewer.id, **parameters})
-    rows: list[Row[*tuple[Any, ...]]] = list(result)
+    rows: Iterable[Any] = await session.exec(statement, params={"viewer_id": viewer.id, **parameters})
     return [build_appointment_read(row, viewer=viewer, now=now) for row in rows]
 
 
