@@ -1,1 +1,28 @@
-export const support = {};
+export const support = {
+  title: 'Destek ve yasal',
+  summary: 'Talepler, koşullar ve KVKK',
+  tickets: 'Destek taleplerim',
+  newTicket: 'Yeni talep',
+  empty: { title: 'Henüz talebiniz yok', message: 'Bir sorunuz ya da sorununuz varsa bize yazın.' },
+  status: { open: 'Yanıt bekliyor', answered: 'Yanıtlandı', closed: 'Kapandı' },
+  you: 'Siz',
+  team: 'Kıvam Destek',
+  form: {
+    subject: 'Konu',
+    subjectPlaceholder: 'Kısaca neyle ilgili?',
+    message: 'Mesajınız',
+    messagePlaceholder: 'Ne olduğunu ve nasıl yardımcı olabileceğimizi anlatın',
+    messageHint: 'Sağlık bilgilerinizi yazmayın. Acil durumlarda 112’yi arayın.',
+    submit: 'Gönder',
+    sent: 'Talebinizi aldık.',
+    cancellationSubject: 'Randevu iptal talebi',
+    cancellationMessage: '{{time}} tarihli randevumu iptal etmek istiyorum.',
+    cancellationHint: 'Destek ekibi iptal için diyetisyeninize ulaşır. İptal edilene kadar randevunuz geçerlidir.',
+  },
+  ticket: {
+    title: 'Destek talebi',
+    appointment: 'İlgili randevu',
+    waiting: 'Yanıtımız burada görünecek. Yanıtladığımızda size bildirim göndereceğiz.',
+    followUp: 'Başka bir sorunuz varsa yeni bir talep oluşturabilirsiniz.',
+  },
+};

@@ -1,0 +1,53 @@
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+
+import { useUpdateAccount } from '../../api/account';
+import { createFullNameSchema, useCurrentUser } from '../../auth';
+import { Button, Notice, Screen, TextField, useSnackbar } from '../../components';
+import { PhotoField } from '../../components/PhotoField';
+import { useForm, useUnsavedChangesGuard } from '../../hooks';
+import type { ScreenProps } from '../../navigation';
+
+export function EditAccountScreen({ navigation }: ScreenProps<'EditAccount'>) {
+  const { t } = useTranslation();
+  const user = useCurrentUser();
+  const { showMessage } = useSnackbar();
+  const mutation = useUpdateAccount();
+
+  const form = useForm({
+    initialValues: { fullName: user.fullName },
+    schema: z.object({ fullName: createFullNameSchema() }),
+    async onSubmit({ fullName }) {
+      if (fullName !== user.fullName) {
+        await mutation.mutateAsync({ fullName });
+        showMessage(t('account.edit.saved'));
+      }
+      allowLeaving();
+      navigation.goBack();
+    },
+  });
+  const allowLeaving = useUnsavedChangesGuard(form.dirty);
+
+  return (
+    <Screen
+      title={t('account.edit.title')}
+      footer={
+        <>
+          <Notice message={form.submitError} />
+          <Button label={t('common.save')} onPress={form.submit} isLoading={form.isSubmitting} requiresNetwork />
+        </>
+      }
+    >
+      <PhotoField />
+      <TextField
+        label={t('auth.signUp.nameLabel')}
+        hint={t(`account.edit.hints.${user.role}`)}
+        autoCapitalize="words"
+        autoComplete="name"
+        returnKeyType="done"
+        onSubmitEditing={form.submit}
+        {...form.bindText('fullName')}
+      />
+    </Screen>
+  );
+}
