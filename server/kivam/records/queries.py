@@ -1,7 +1,7 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ScalarSelect, bindparam
+from sqlalchemy import ScalarSelect, bindparam, true
 from sqlmodel import col, func, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
@@ -37,14 +37,13 @@ NEXT_START: ScalarSelect[datetime] = (
     .scalar_subquery()
 )
 
-# PostgreSQL evaluates the two subqueries after the sort and the limit, so only for the rows of the page.
-SUMMARY_STATEMENT = (
-    select(col(ClientRecord.id), col(ClientRecord.client_id), col(User.full_name), col(User.photo_name))
-    .add_columns(LAST_START.label("last_start"), NEXT_START.label("next_start"))
-    .join(User, IS_RECORD_CLIENT)
-    .where(IS_OWN_RECORD)
+CLIENT_STATEMENT = (
+    select(col(User.full_name), col(User.photo_name)).where(IS_RECORD_CLIENT).correlate(ClientRecord).limit(1)
 )
-NAME_KEYSET = Keyset(col(User.full_name), col(ClientRecord.id), key_type=tuple[PlainText, UUID])
+# PostgreSQL evaluates the two subqueries after the sort and the limit, so only for the rows of the page.
+SUMMARY_STATEMENT = select(
+    col(ClientRecord.id), col(ClientRecord.client_id), LAST_START.label("last_start"), NEXT_START.label("next_start")
+).where(IS_OWN_RECORD)
 
 
 async def get_own_record(
@@ -61,10 +60,13 @@ async def get_own_record(
 async def find_record_summaries(
     session: AsyncSession, *, dietitian_id: UUID, query: RecordListQuery, now: datetime
 ) -> Page[RecordSummary]:
-    statement = NAME_KEYSET.select_page(SUMMARY_STATEMENT.where(build_name_filter(query.name_query)), query)
+    # LATERAL with a LIMIT reads each client by primary key. For a large practice a plain join scans every user.
+    client = CLIENT_STATEMENT.where(build_name_filter(query.name_query)).lateral()
+    keyset = Keyset(client.c.full_name, col(ClientRecord.id), key_type=tuple[PlainText, UUID])
+    statement = keyset.select_page(SUMMARY_STATEMENT.add_columns(*client.c).join(client, true()), query)
     connection = await session.connection()
     rows = (await connection.execute(statement, {"dietitian_id": dietitian_id, "now": now})).all()
-    page_rows, next_cursor = NAME_KEYSET.split_page(rows, query, lambda row: (row.full_name, row.id))
+    page_rows, next_cursor = keyset.split_page(rows, query, lambda row: (row.full_name, row.id))
     summaries = [
         RecordSummary(
             id=row.id,

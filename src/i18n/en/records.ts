@@ -81,6 +81,7 @@ export const records: typeof turkish = {
     unsentCount_one: '{{count}} note not sent yet',
     unsentCount_other: '{{count}} notes not sent yet',
     unsentTitle: 'Unsent notes',
+    allSent: 'All your notes have been sent.',
     missing: 'This note no longer exists',
     emptyTitle: 'No notes yet',
     emptyMessage: 'Only you can see your notes. You can write them without a connection too.',
@@ -88,8 +89,6 @@ export const records: typeof turkish = {
   appointments: {
     bookFollowUp: 'Book follow-up',
     followUpUnavailable: 'You can book a follow-up once you have confirmed a request from this client.',
-    upcoming: 'Upcoming',
-    past: 'Past',
-    noPast: 'No past appointments yet.',
+    emptyTitle: 'No appointments yet',
   },
 };

@@ -80,6 +80,7 @@ export const records = {
     unsentCount_one: '{{count}} not henüz gönderilmedi',
     unsentCount_other: '{{count}} not henüz gönderilmedi',
     unsentTitle: 'Gönderilmemiş notlar',
+    allSent: 'Tüm notlarınız gönderildi.',
     missing: 'Bu not artık yok',
     emptyTitle: 'Henüz not yok',
     emptyMessage: 'Notlarınızı yalnızca siz görürsünüz. İnternet yokken de yazabilirsiniz.',
@@ -87,8 +88,6 @@ export const records = {
   appointments: {
     bookFollowUp: 'Randevu ver',
     followUpUnavailable: 'Danışanın bir isteğini onayladıktan sonra ona siz de randevu verebilirsiniz.',
-    upcoming: 'Yaklaşan',
-    past: 'Geçmiş',
-    noPast: 'Henüz geçmiş randevu yok.',
+    emptyTitle: 'Henüz randevu yok',
   },
 };

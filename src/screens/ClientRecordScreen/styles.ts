@@ -1,0 +1,38 @@
+import { StyleSheet } from 'react-native';
+
+import { colors, radius, sizes, spacing } from '../../theme';
+
+const DOT_SIZE = 10;
+const RAIL_WIDTH = 2;
+
+export const styles = StyleSheet.create({
+  summaryCard: { paddingVertical: 0, paddingHorizontal: 14 },
+  summaryRow: { minHeight: sizes.touchTarget, paddingVertical: spacing.sm },
+  footerButton: { flexGrow: 1, flexShrink: 1 },
+  listHeader: { marginBottom: spacing.md },
+  joinedRows: { gap: 0 },
+  progressCard: { gap: spacing.xs, paddingTop: spacing.md },
+  spread: { justifyContent: 'space-between' },
+  measurementRow: {
+    minHeight: 48,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
+    borderWidth: 1,
+    borderTopWidth: 0,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  firstRow: { borderTopWidth: 1, borderTopLeftRadius: radius.card, borderTopRightRadius: radius.card },
+  lastRow: { borderBottomLeftRadius: radius.card, borderBottomRightRadius: radius.card },
+  waist: { minWidth: 76 },
+  timelineEntry: { paddingLeft: spacing.screen, paddingBottom: spacing.md },
+  timelineRail: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    left: (DOT_SIZE - RAIL_WIDTH) / 2,
+    width: RAIL_WIDTH,
+    backgroundColor: colors.raised,
+  },
+  timelineDot: { position: 'absolute', top: 21, left: 0, width: DOT_SIZE, height: DOT_SIZE, borderRadius: radius.full },
+});
