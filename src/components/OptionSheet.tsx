@@ -23,7 +23,7 @@ interface OptionSheetProps<Value> {
   title: string;
   options: readonly Option<Value>[];
   value: Value | null | undefined;
-  onSelect(value: Value): void;
+  onSelect(value: NoInfer<Value>): void;
   /** Also called after a selection. */
   onDismiss(): void;
 }

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
+import { useIsNarrowWindow } from '../hooks/useIsNarrowWindow';
 import { colors, layout, radius, sizes, spacing } from '../theme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -8,7 +9,7 @@ import { Touchable } from './Touchable';
 interface SegmentedControlProps<Value> {
   options: readonly { value: Value; label: string; icon?: IconName }[];
   value: Value;
-  onChange(value: Value): void;
+  onChange(value: NoInfer<Value>): void;
   /** "tab" switches a view; "radio" picks a form value. */
   role?: 'tab' | 'radio';
   accessibilityLabel?: string;
@@ -21,6 +22,7 @@ export function SegmentedControl<Value extends string | number>({
   role = 'tab',
   accessibilityLabel,
 }: SegmentedControlProps<Value>) {
+  const isNarrow = useIsNarrowWindow();
   return (
     <View role={role === 'tab' ? 'tablist' : 'radiogroup'} aria-label={accessibilityLabel} style={styles.track}>
       {options.map((option) => {
@@ -36,7 +38,7 @@ export function SegmentedControl<Value extends string | number>({
             style={styles.target}
           >
             <View style={[styles.segment, isSelected && styles.selected]}>
-              {option.icon && <Icon name={option.icon} size={16} color={color} />}
+              {option.icon && !isNarrow && <Icon name={option.icon} size={16} color={color} />}
               <Text variant="label" color={color} align="center" style={layout.shrink}>
                 {option.label}
               </Text>

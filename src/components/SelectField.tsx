@@ -6,7 +6,7 @@ import { PickerField, type PickerFieldBaseProps } from './PickerField';
 interface SelectFieldProps<Value> extends PickerFieldBaseProps {
   options: readonly Option<Value>[];
   value: Value | null | undefined;
-  onChange(value: Value): void;
+  onChange(value: NoInfer<Value>): void;
 }
 
 export function SelectField<Value extends string | number>({

@@ -6,6 +6,7 @@ import Animated, { useAnimatedStyle, withSpring } from 'react-native-reanimated'
 import { Icon, Text, Touchable, type IconName } from '../components';
 import { useDevice } from '../device/DeviceContext';
 import { useTabBarOffset } from '../hooks/useBottomInset';
+import { useIsNarrowWindow } from '../hooks/useIsNarrowWindow';
 import { colors, layout, radius, sizes, spacing } from '../theme';
 import type { TabParamList } from './types';
 
@@ -21,7 +22,6 @@ const TAB_ICONS: Record<keyof TabParamList, IconName> = {
 };
 
 const BAR_PADDING = 6;
-const NARROW_WINDOW_WIDTH = 360;
 const INDICATOR_SPRING = { duration: 280, dampingRatio: 0.85 };
 
 export function CapsuleTabBar({ state, navigation }: BottomTabBarProps) {
@@ -29,7 +29,7 @@ export function CapsuleTabBar({ state, navigation }: BottomTabBarProps) {
   const { BlurView } = useDevice();
   const bottom = useTabBarOffset();
   const windowWidth = useWindowDimensions().width;
-  const isNarrow = windowWidth < NARROW_WINDOW_WIDTH;
+  const isNarrow = useIsNarrowWindow();
   const barWidth = windowWidth - 2 * (isNarrow ? spacing.sm : spacing.lg);
   const tabWidth = (barWidth - 2 * BAR_PADDING) / state.routes.length;
   const indicatorOffset = state.index * tabWidth;

@@ -7,7 +7,7 @@ export const colors = {
   border: 'rgba(255, 255, 255, 0.08)',
   borderStrong: 'rgba(255, 255, 255, 0.16)',
   backdrop: 'rgba(0, 0, 0, 0.64)',
-  tabBar: 'rgba(36, 36, 36, 0.96)',
+  tabBar: '#242424',
   tabBarOverBlur: 'rgba(36, 36, 36, 0.6)',
   tabIndicator: 'rgba(255, 255, 255, 0.1)',
   text: '#FFFFFF',

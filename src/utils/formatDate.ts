@@ -1,3 +1,4 @@
+import type { Locale } from 'date-fns';
 import { format } from 'date-fns/format';
 import { enGB } from 'date-fns/locale/en-GB';
 import { tr } from 'date-fns/locale/tr';
@@ -14,7 +15,13 @@ import {
   type DateInput,
 } from './dates';
 
-const LOCALES = { tr, en: enGB };
+const SATURDAY = 6;
+
+// date-fns abbreviates Cumartesi as "Cts"; Turkish phones show "Cmt".
+const localizeTurkishDay: Locale['localize']['day'] = (day, options) =>
+  day === SATURDAY && options?.width === 'abbreviated' ? 'Cmt' : tr.localize.day(day, options);
+
+const LOCALES = { tr: { ...tr, localize: { ...tr.localize, day: localizeTurkishDay } }, en: enGB };
 
 const PATTERNS = {
   day: { tr: 'd', en: 'd' },
