@@ -27,7 +27,7 @@ test('filters', async ({ page, captureVariants, demoClient }) => {
 
 test('search states', async ({ page, openApp, capture, demoClient, forceOffline }) => {
   await openApp(page, { user: demoClient, locale: 'tr' });
-  await page.getByRole('button', { name: 'Şehir' }).click();
+  await page.getByRole('button', { name: 'Şehir', exact: true }).click();
   await capture('city-sheet');
   await page.getByRole('radio', { name: 'İzmir' }).click();
   await capture('search-filtered');

@@ -1,4 +1,5 @@
 import { startOfISOWeek } from 'date-fns/startOfISOWeek';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { CalendarProvider, WeekCalendar } from 'react-native-calendars';
@@ -28,7 +29,8 @@ interface DateStripProps {
   onChange(position: StripPosition): void;
 }
 
-export function DateStrip({ days, weekDate, selectedDate, onChange }: DateStripProps) {
+// Memoized because the calendar draws several weeks ahead, and the surrounding form renders on each keystroke.
+export const DateStrip = memo(function DateStripView({ days, weekDate, selectedDate, onChange }: DateStripProps) {
   const { t } = useTranslation();
   const { width: windowWidth, fontScale } = useWindowDimensions();
   const width = windowWidth - 2 * (spacing.screen + STRIP_INSET);
@@ -89,4 +91,4 @@ export function DateStrip({ days, weekDate, selectedDate, onChange }: DateStripP
       </View>
     </View>
   );
-}
+});

@@ -31,6 +31,7 @@ export function DayCell({ date, marking, onPress }: DayCellProps) {
       role="radio"
       aria-label={slotCountText ? `${dayText}, ${slotCountText}` : dayText}
       aria-checked={isSelected}
+      aria-hidden={!marking}
       disabled={!marking}
       onPress={() => onPress?.(date)}
       style={[styles.day, isSelected && (hasSlots ? styles.selected : styles.selectedFullDay)]}

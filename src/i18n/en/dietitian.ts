@@ -5,6 +5,7 @@ export const dietitian: typeof turkish = {
   licenseVerified: 'License verified',
   rating: 'Rated {{rating}} out of 5',
   about: 'About',
+  sessionLength: 'A session lasts {{count}} minutes.',
   addressHint: 'The clinic address appears once your in-person booking is confirmed.',
   firstSlot: 'First available',
   noSlots: 'No free times right now',

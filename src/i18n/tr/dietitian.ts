@@ -3,6 +3,7 @@ export const dietitian = {
   licenseVerified: 'Diploması doğrulandı',
   rating: '5 üzerinden {{rating}} puan',
   about: 'Hakkında',
+  sessionLength: 'Görüşmeler {{count}} dakika sürer.',
   addressHint: 'Klinik adresi, yüz yüze randevunuz onaylanınca görünür.',
   firstSlot: 'İlk uygun saat',
   noSlots: 'Şu an uygun saat yok',

@@ -5,6 +5,7 @@ import { hasErrorCode } from '../../api';
 import { Avatar, QueryView, Screen, Skeleton, SkeletonRows, Text, TextField } from '../../components';
 import { ModePicker, SlotPicker, SlotPickerSkeleton } from '../../components/SlotPicker';
 import type { ScreenProps } from '../../navigation';
+import { useRequestNotificationPermission } from '../../notifications/useRequestNotificationPermission';
 import { layout } from '../../theme';
 import { formatLocation } from '../../utils/dietitians';
 import { BookingFooter } from './BookingFooter';
@@ -12,8 +13,10 @@ import { MAX_NOTE_LENGTH, useBookingForm } from './useBookingForm';
 
 export function BookingScreen({ route: { params }, navigation }: ScreenProps<'Booking'>) {
   const { t } = useTranslation();
+  const requestNotificationPermission = useRequestNotificationPermission();
   const booking = useBookingForm(params, ({ id }) => {
     navigation.replace('AppointmentDetail', { appointmentId: id, justBooked: true });
+    void requestNotificationPermission();
   });
   const { form, dietitianQuery, offer } = booking;
   const isBookable = offer !== undefined && !hasErrorCode(dietitianQuery.error, 'not_found');

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -10,9 +11,13 @@ import { formatRelativeDateTime } from '../../utils';
 import { DietitianProfileView } from './DietitianProfileView';
 import { styles } from './styles';
 
+/** The scroll offset at which the name under the portrait has left the screen. */
+const NAME_BOTTOM_OFFSET = 145;
+
 export function DietitianProfileScreen({ route: { params }, navigation }: ScreenProps<'DietitianProfile'>) {
   const { t } = useTranslation();
   const now = useNow();
+  const [isNameHidden, setIsNameHidden] = useState(false);
   const { data: dietitian, error } = useDietitian(params.dietitianId);
 
   const footer = dietitian && !hasErrorCode(error, 'not_found') && (
@@ -35,8 +40,11 @@ export function DietitianProfileScreen({ route: { params }, navigation }: Screen
   );
 
   return (
-    <Screen isScrollable={false} footer={footer}>
-      <DietitianProfileView dietitianId={params.dietitianId} />
+    <Screen title={isNameHidden ? dietitian?.fullName : undefined} isScrollable={false} footer={footer}>
+      <DietitianProfileView
+        dietitianId={params.dietitianId}
+        onScroll={({ nativeEvent }) => setIsNameHidden(nativeEvent.contentOffset.y > NAME_BOTTOM_OFFSET)}
+      />
     </Screen>
   );
 }

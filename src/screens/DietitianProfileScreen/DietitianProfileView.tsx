@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { View, type ScrollViewProps } from 'react-native';
 
 import { hasErrorCode } from '../../api';
 import { useDietitian, useDietitianReviews } from '../../api/dietitians';
@@ -8,8 +8,12 @@ import { layout } from '../../theme';
 import { ProfileDetails, ProfileDetailsSkeleton } from './ProfileDetails';
 import { ReviewCard } from './ReviewCard';
 
+interface DietitianProfileViewProps extends Pick<ScrollViewProps, 'onScroll'> {
+  dietitianId: string;
+}
+
 /** A profile as clients see it, with its reviews. It scrolls by itself. */
-export function DietitianProfileView({ dietitianId }: { dietitianId: string }) {
+export function DietitianProfileView({ dietitianId, onScroll }: DietitianProfileViewProps) {
   const { t } = useTranslation();
   const profileQuery = useDietitian(dietitianId);
   const reviewsQuery = useDietitianReviews(dietitianId);
@@ -32,6 +36,7 @@ export function DietitianProfileView({ dietitianId }: { dietitianId: string }) {
       keyExtractor={(review) => review.id}
       renderItem={({ item }) => <ReviewCard review={item} />}
       refreshControl={refreshControl}
+      onScroll={onScroll}
       ListHeaderComponent={details}
       skeleton={<SkeletonRows count={2} />}
       emptyState={<Notice tone="neutral" icon="star-outline" message={t('dietitian.reviews.empty')} />}

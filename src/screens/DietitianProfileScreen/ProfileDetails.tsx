@@ -15,7 +15,6 @@ const AVATAR_SIZE = 104;
 
 export function ProfileDetails({ dietitian }: { dietitian: Schema<'DietitianRead'> }) {
   const { t } = useTranslation();
-  const duration = t('common.time.minutes', { count: dietitian.slotMinutes });
 
   return (
     <View style={layout.stack}>
@@ -39,19 +38,13 @@ export function ProfileDetails({ dietitian }: { dietitian: Schema<'DietitianRead
 
       <View style={layout.columns}>
         {listOfferedModes(dietitian).map(({ mode, price }) => (
-          <StatTile
-            key={mode}
-            icon={MODE_ICONS[mode]}
-            label={`${t(`common.mode.${mode}`)} · ${duration}`}
-            value={formatMoney(price)}
-          />
+          <StatTile key={mode} icon={MODE_ICONS[mode]} label={t(`common.mode.${mode}`)} value={formatMoney(price)} />
         ))}
       </View>
-      {dietitian.modes.includes('in_person') && (
-        <Text variant="small" color="textSecondary">
-          {t('dietitian.addressHint')}
-        </Text>
-      )}
+      <Text variant="caption" color="textSecondary">
+        {t('dietitian.sessionLength', { count: dietitian.slotMinutes })}
+        {dietitian.modes.includes('in_person') && ` ${t('dietitian.addressHint')}`}
+      </Text>
 
       <SectionHeader title={t('dietitian.about')} />
       <Text color="textBody">{dietitian.bio}</Text>

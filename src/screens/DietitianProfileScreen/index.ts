@@ -1,2 +1,2 @@
-export { DietitianProfileScreen } from './DietitianProfileScreen';
+export { DietitianProfileScreen as default } from './DietitianProfileScreen';
 export { DietitianProfileView } from './DietitianProfileView';

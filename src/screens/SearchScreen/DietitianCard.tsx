@@ -14,6 +14,7 @@ import { styles } from './styles';
 
 const AVATAR_SIZE = 60;
 const MAX_TAG_COUNT = 2;
+const NO_BREAK_SPACE = '\u00a0';
 
 interface DietitianCardProps {
   dietitian: Schema<'DietitianSummary'>;
@@ -30,7 +31,7 @@ export const DietitianCard = memo(function DietitianCardView({
   onBookSlot,
 }: DietitianCardProps) {
   const { t } = useTranslation();
-  const { id, fullName, modes } = dietitian;
+  const { id, fullName, modes, licenseVerified } = dietitian;
   const offer = selectOfferedMode(dietitian, filters.mode);
   const specialties = [...dietitian.specialties].sort(
     (first, second) => Number(second === filters.specialty) - Number(first === filters.specialty),
@@ -43,16 +44,19 @@ export const DietitianCard = memo(function DietitianCardView({
           <Avatar name={fullName} photoUrl={dietitian.photoUrl} size={AVATAR_SIZE} />
           <View style={styles.details}>
             <View style={styles.line}>
-              <View style={styles.name}>
-                <Text variant="bodyStrong" numberOfLines={2} style={layout.shrink}>
-                  {fullName}
-                </Text>
-                {dietitian.licenseVerified && (
-                  <View accessible role="img" aria-label={t('dietitian.licenseVerified')}>
+              <Text
+                variant="bodyStrong"
+                aria-label={licenseVerified ? `${fullName}, ${t('dietitian.licenseVerified')}` : fullName}
+                style={layout.fill}
+              >
+                {fullName}
+                {licenseVerified && (
+                  <>
+                    {NO_BREAK_SPACE}
                     <Icon name="check-decagram" size={16} color="info" />
-                  </View>
+                  </>
                 )}
-              </View>
+              </Text>
               {offer && <Text variant="bodyStrong">{formatMoney(offer.price)}</Text>}
             </View>
             <View style={styles.line}>

@@ -19,6 +19,10 @@ interface FilterSheetProps {
 /** Every filter at once. A change applies immediately, so the button can state the result count. */
 export function FilterSheet({ isVisible, controls, resultCount, onClear, onDismiss }: FilterSheetProps) {
   const { t } = useTranslation();
+  // The long list of specialties would push the other filters out of view.
+  const orderedControls = [...controls].sort(
+    (first, second) => Number(first.name === 'specialty') - Number(second.name === 'specialty'),
+  );
   const footer = (
     <>
       <Button
@@ -36,7 +40,7 @@ export function FilterSheet({ isVisible, controls, resultCount, onClear, onDismi
 
   return (
     <BottomSheet isVisible={isVisible} title={t('search.filters.title')} footer={footer} onDismiss={onDismiss}>
-      {controls.map(({ name, label, options, value, setValue }) =>
+      {orderedControls.map(({ name, label, options, value, setValue }) =>
         name === 'city' ? (
           <SelectField
             key={name}

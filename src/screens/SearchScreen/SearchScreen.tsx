@@ -5,6 +5,7 @@ import { View, type FlatList } from 'react-native';
 import type { Schema } from '../../api';
 import { useDietitianSearch } from '../../api/dietitians';
 import { EmptyState, IconButton, PagedList, Screen, SearchField } from '../../components';
+import { InboxButton } from '../../components/InboxButton';
 import { useDebouncedValue, useRefetchOnFocus } from '../../hooks';
 import type { TabScreenProps } from '../../navigation';
 import { layout } from '../../theme';
@@ -78,7 +79,7 @@ export function SearchScreen({ navigation }: TabScreenProps<'Search'>) {
     );
 
   return (
-    <Screen title={t('search.title')} toolbar={toolbar} isScrollable={false}>
+    <Screen title={t('search.title')} actions={<InboxButton />} toolbar={toolbar} isScrollable={false}>
       <PagedList
         ref={listRef}
         query={query}

@@ -10,7 +10,7 @@ export const styles = StyleSheet.create({
   card: { gap: spacing.md, padding: 14 },
   details: { flex: 1, gap: 2 },
   line: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm },
-  name: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+
   facts: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 10, marginTop: 2 },
   tags: { flexDirection: 'row', gap: 6 },
   slot: {

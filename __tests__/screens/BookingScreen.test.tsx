@@ -1,0 +1,153 @@
+import { act, fireEvent, screen, userEvent, waitFor, within } from '@testing-library/react-native';
+
+import { createErrorBody, getCurrentRoute, getRequestBodies, renderScreen, server } from '../support';
+import { createPublicDietitian, createSlots, toSlotStart } from '../support/dietitians';
+
+const START = toSlotStart('2027-03-02', '10:00');
+const SLOTS = createSlots({
+  '2027-03-01': ['15:00'],
+  '2027-03-02': ['10:00', '12:00', '18:00'],
+  '2027-03-08': [],
+  '2027-03-09': ['16:00'],
+});
+const SLOTS_WITHOUT_START = createSlots({ '2027-03-02': ['12:00'] });
+
+const replyWithSlots = (slots) => server.onGet('/dietitians/dietitian-1/slots').reply(200, slots);
+const getSubmitButton = () => screen.getByRole('button', { name: 'Request booking' });
+const getNoteField = () => screen.getByLabelText('Note (optional)');
+const getSlotTimes = (container: Pick<typeof screen, 'queryAllByRole'> = screen) =>
+  container.queryAllByRole('radio', { name: /^\d\d:\d\d$/ }).map((slot) => slot.props.accessibilityLabel);
+
+async function renderBooking(params = {}, slots = SLOTS) {
+  server.onGet('/dietitians/dietitian-1').reply(200, createPublicDietitian());
+  replyWithSlots(slots);
+  const result = await renderScreen('Booking', { params: { dietitianId: 'dietitian-1', start: START, ...params } });
+  await screen.findByText('Dt. Elif Aydın');
+  await waitFor(() => expect(screen.queryByRole('progressbar')).not.toBeOnTheScreen());
+  return result;
+}
+
+test('the request carries the slot, mode and note', async () => {
+  server.onPost('/appointments').reply(201, { id: 'appointment-1' });
+  await renderBooking();
+  await userEvent.press(screen.getByRole('radio', { name: 'In person · ₺800' }));
+  await act(async () => fireEvent.changeText(getNoteField(), ' Tahlillerim hazır. '));
+
+  await userEvent.press(getSubmitButton());
+
+  await waitFor(() =>
+    expect(getRequestBodies('post', '/appointments')).toEqual([
+      {
+        id: expect.any(String),
+        dietitianId: 'dietitian-1',
+        start: START,
+        mode: 'in_person',
+        note: 'Tahlillerim hazır.',
+      },
+    ]),
+  );
+});
+
+test('a booking with a note opens its detail screen without asking to discard', async () => {
+  server.onPost('/appointments').reply(201, { id: 'appointment-1' });
+  await renderBooking();
+  await act(async () => fireEvent.changeText(getNoteField(), 'Tahlillerim hazır.'));
+
+  await userEvent.press(getSubmitButton());
+
+  await waitFor(() =>
+    expect(getCurrentRoute()).toEqual({
+      name: 'AppointmentDetail',
+      params: { appointmentId: 'appointment-1', justBooked: true },
+    }),
+  );
+});
+
+test('slots are grouped by time of day', async () => {
+  await renderBooking();
+
+  const groups = ['Morning', 'Afternoon', 'Evening'].map((name) => getSlotTimes(within(screen.getByLabelText(name))));
+
+  expect(groups).toEqual([['10:00'], ['12:00'], ['18:00']]);
+});
+
+test('the next week opens on its first free day', async () => {
+  await renderBooking();
+
+  await userEvent.press(screen.getByRole('button', { name: 'Next week' }));
+
+  expect(getSlotTimes()).toEqual(['16:00']);
+});
+
+test.each([
+  [START, 'Cancellation deadline: Today 22:00'],
+  [toSlotStart('2027-03-01', '15:00'), 'The cancellation deadline has already passed.'],
+])('the slot at %s states its cancellation deadline', async (start, expectedText) => {
+  await renderBooking({ start });
+
+  expect(screen.getByText(expectedText)).toBeOnTheScreen();
+});
+
+test('nothing can be requested before a slot is chosen', async () => {
+  await renderBooking({ start: undefined });
+
+  expect(getSubmitButton()).toBeDisabled();
+});
+
+test('a slot that was taken since Search loaded is not selected', async () => {
+  await renderBooking({}, SLOTS_WITHOUT_START);
+
+  expect(await screen.findByRole('alert')).toHaveTextContent(/no longer open/);
+  expect(getSubmitButton()).toBeDisabled();
+});
+
+test('a lost slot shows the error, refreshes the slots and keeps the note', async () => {
+  server.onPost('/appointments').reply(409, createErrorBody('slot_taken'));
+  await renderBooking();
+  await act(async () => fireEvent.changeText(getNoteField(), 'Tahlillerim hazır.'));
+  replyWithSlots(SLOTS_WITHOUT_START);
+
+  await userEvent.press(getSubmitButton());
+
+  expect(await screen.findByRole('alert')).toHaveTextContent(/^Slot taken/);
+  await waitFor(() => expect(getSlotTimes()).toEqual(['12:00']));
+  expect(getNoteField()).toHaveDisplayValue('Tahlillerim hazır.');
+});
+
+test('a retry after a timeout repeats the request, although its slot is no longer listed', async () => {
+  server.onPost('/appointments').timeout();
+  await renderBooking();
+  replyWithSlots(SLOTS_WITHOUT_START);
+  await userEvent.press(getSubmitButton());
+  await screen.findByRole('alert');
+  await waitFor(() => expect(getSlotTimes()).toEqual(['12:00']));
+
+  await userEvent.press(getSubmitButton());
+
+  await waitFor(() => expect(getRequestBodies('post', '/appointments')).toHaveLength(2));
+  const [firstBody, secondBody] = getRequestBodies('post', '/appointments');
+  expect(secondBody).toEqual(firstBody);
+});
+
+test('a note over 500 characters is refused under its field', async () => {
+  await renderBooking();
+  await act(async () => fireEvent.changeText(getNoteField(), 'a'.repeat(501)));
+
+  await userEvent.press(getSubmitButton());
+
+  expect(await screen.findByText('Use at most 500 characters.')).toBeOnTheScreen();
+});
+
+test('booking is disabled while offline', async () => {
+  const { device } = await renderBooking();
+
+  await act(async () => device.setConnected(false));
+
+  expect(getSubmitButton()).toBeDisabled();
+});
+
+test('a fully booked dietitian shows the empty state', async () => {
+  await renderBooking({ start: undefined }, createSlots({ '2027-03-01': [] }));
+
+  expect(screen.getByText('No free times left')).toBeOnTheScreen();
+});

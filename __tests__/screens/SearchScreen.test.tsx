@@ -1,0 +1,118 @@
+import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+
+import { createErrorBody, createPage, getCurrentRoute, renderScreen, server, setServerTime } from '../support';
+import { createPublicDietitian, toSlotStart } from '../support/dietitians';
+
+const createResults = (items) => ({ ...createPage(items), totalCount: items.length });
+const getLastSearch = () => server.history.get.findLast((request) => request.url === '/dietitians').params;
+const pressByRole = async (role, name) => userEvent.press(await screen.findByRole(role, { name }));
+
+async function renderSearch(fields = {}) {
+  server
+    .onGet('/dietitians')
+    .reply(({ params }) => [200, createResults(params.nameQuery === 'nobody' ? [] : [createPublicDietitian(fields)])]);
+  await renderScreen('Search');
+  await screen.findByText('1 dietitian');
+}
+
+beforeEach(() => {
+  server.onGet('/catalog').reply(200, { cities: [{ name: 'Bursa', districts: [] }], specialties: ['diabetes'] });
+});
+
+test('a card shows the name, lowest price, location, rating, modes and specialties', async () => {
+  await renderSearch();
+
+  expect(screen.getByRole('button', { name: /^Elif Aydın/ })).toHaveTextContent(
+    /₺600.*Karşıyaka, İzmir.*45 min.*4\.7\(3\).*Online, in person.*Weight management.*PCOS\+1/,
+  );
+});
+
+test('a profile with too few reviews shows New', async () => {
+  await renderSearch({ ratingAvg: null, ratingCount: 2 });
+
+  expect(screen.getByText('New')).toBeOnTheScreen();
+});
+
+test.each([
+  ['City', 'Bursa', { city: 'Bursa' }],
+  ['Session', 'In person', { mode: 'in_person' }],
+  ['Specialty', 'Diabetes', { specialty: 'diabetes' }],
+  ['Rating', '4.5 and up', { minRating: 4.5 }],
+  ['By rating', 'Lowest price', { sort: 'price' }],
+])('choosing from %s sends its parameter', async (buttonName, optionName, expectedParameters) => {
+  await renderSearch();
+
+  await pressByRole('button', buttonName);
+  await pressByRole('radio', optionName);
+
+  await waitFor(() => expect(getLastSearch()).toEqual({ sort: 'rating', ...expectedParameters }));
+});
+
+test('the mode filter decides the price on a card', async () => {
+  await renderSearch();
+
+  await pressByRole('button', 'Filters');
+  await pressByRole('radio', 'In person');
+  await pressByRole('button', 'Show 1 dietitian');
+
+  expect(await screen.findByText('₺800')).toBeOnTheScreen();
+});
+
+test('pressing an active chip removes its filter', async () => {
+  await renderSearch();
+  await pressByRole('button', 'City');
+  await pressByRole('radio', 'Bursa');
+
+  await pressByRole('button', 'Remove filter Bursa');
+
+  await waitFor(() => expect(getLastSearch()).toEqual({ sort: 'rating' }));
+});
+
+test('clearing the filters from the empty state restores the results', async () => {
+  await renderSearch();
+  fireEvent.changeText(screen.getByRole('searchbox'), 'nobody');
+  await screen.findByText('No dietitians match');
+
+  await pressByRole('button', 'Clear filters');
+
+  expect(await screen.findByText('1 dietitian')).toBeOnTheScreen();
+});
+
+test('typing does not render the cards again', async () => {
+  await renderSearch();
+  // A render would give the element a new props object.
+  const initialProps = screen.getByText('Karşıyaka, İzmir').props;
+
+  fireEvent.changeText(screen.getByRole('searchbox'), 'el');
+
+  expect(screen.getByText('Karşıyaka, İzmir').props).toBe(initialProps);
+});
+
+test('a slot on a card opens Booking with that slot', async () => {
+  await renderSearch();
+
+  await pressByRole('button', 'Book Elif Aydın: Tomorrow 10:00');
+
+  expect(getCurrentRoute()).toEqual({
+    name: 'Booking',
+    params: { dietitianId: 'dietitian-1', start: toSlotStart('2027-03-02', '10:00') },
+  });
+});
+
+test('a cached slot that has passed is not offered', async () => {
+  setServerTime(toSlotStart('2027-03-02', '10:30'));
+
+  await renderSearch();
+
+  expect(screen.queryByRole('button', { name: /^Book/ })).not.toBeOnTheScreen();
+});
+
+test('Retry loads the results after a failure', async () => {
+  server.onGet('/dietitians').replyOnce(500, createErrorBody('internal_error'));
+  server.onGet('/dietitians').reply(200, createResults([createPublicDietitian()]));
+  await renderScreen('Search');
+
+  await pressByRole('button', 'Retry');
+
+  expect(await screen.findByText('1 dietitian')).toBeOnTheScreen();
+});
