@@ -187,12 +187,51 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_dietitian_profiles_city"), "dietitian_profiles", ["city"], unique=False)
     op.create_index(
-        "ix_dietitian_profiles_search",
+        "ix_dietitian_profiles_lowest_price",
         "dietitian_profiles",
-        [sa.literal_column("COALESCE(rating_avg, 0::numeric)"), "rating_count", "user_id"],
+        [
+            sa.literal_column(
+                "(LEAST(CASE WHEN 'online'::text = ANY (modes::text[]) THEN price_online ELSE NULL::integer END, CASE WHEN 'in_person'::text = ANY (modes::text[]) THEN price_in_person ELSE NULL::integer END))"
+            ),
+            "rating_count",
+            "user_id",
+        ],
         unique=False,
-        postgresql_include=["city", "modes", "specialties", "rating_avg", "price_online", "price_in_person"],
         postgresql_where=sa.text("published"),
+    )
+    op.create_index(
+        "ix_dietitian_profiles_price_in_person",
+        "dietitian_profiles",
+        [
+            sa.literal_column(
+                "(CASE WHEN 'in_person'::text = ANY (modes::text[]) THEN price_in_person ELSE NULL::integer END)"
+            ),
+            "rating_count",
+            "user_id",
+        ],
+        unique=False,
+        postgresql_where=sa.text("published"),
+    )
+    op.create_index(
+        "ix_dietitian_profiles_price_online",
+        "dietitian_profiles",
+        [
+            sa.literal_column(
+                "(CASE WHEN 'online'::text = ANY (modes::text[]) THEN price_online ELSE NULL::integer END)"
+            ),
+            "rating_count",
+            "user_id",
+        ],
+        unique=False,
+        postgresql_where=sa.text("published"),
+    )
+    op.create_index(
+        "ix_dietitian_profiles_rating",
+        "dietitian_profiles",
+        [sa.literal_column("(COALESCE(rating_avg, 0::numeric))"), "rating_count", "user_id"],
+        unique=False,
+        postgresql_where=sa.text("published"),
+        postgresql_include=["city", "modes", "specialties", "rating_avg"],
     )
     op.create_table(
         "programs",
@@ -645,10 +684,19 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_programs_client_id_start_date_id"), table_name="programs")
     op.drop_table("programs")
     op.drop_index(
-        "ix_dietitian_profiles_search",
+        "ix_dietitian_profiles_rating",
         table_name="dietitian_profiles",
-        postgresql_include=["city", "modes", "specialties", "rating_avg", "price_online", "price_in_person"],
         postgresql_where=sa.text("published"),
+        postgresql_include=["city", "modes", "specialties", "rating_avg"],
+    )
+    op.drop_index(
+        "ix_dietitian_profiles_price_online", table_name="dietitian_profiles", postgresql_where=sa.text("published")
+    )
+    op.drop_index(
+        "ix_dietitian_profiles_price_in_person", table_name="dietitian_profiles", postgresql_where=sa.text("published")
+    )
+    op.drop_index(
+        "ix_dietitian_profiles_lowest_price", table_name="dietitian_profiles", postgresql_where=sa.text("published")
     )
     op.drop_index(op.f("ix_dietitian_profiles_city"), table_name="dietitian_profiles")
     op.drop_table("dietitian_profiles")
