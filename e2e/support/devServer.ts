@@ -67,7 +67,7 @@ export async function startDevServer({ isSeeded, startTime }: { isSeeded: boolea
     return text;
   }
 
-  return { url, stop, drainOutput };
+  return { url, databaseUrl: env.DATABASE_URL, stop, drainOutput };
 }
 
 export type DevServer = Awaited<ReturnType<typeof startDevServer>>;

@@ -7,7 +7,6 @@ import { ExportRow } from './ExportRow';
 import { IdentityCard } from './IdentityCard';
 import { LanguageRow } from './LanguageRow';
 import { PracticeRows } from './PracticeRows';
-import { styles } from './styles';
 import { useConfirmedSignOut } from './useConfirmedSignOut';
 
 export function AccountScreen({ navigation }: TabScreenProps<'Account'>) {
@@ -16,7 +15,7 @@ export function AccountScreen({ navigation }: TabScreenProps<'Account'>) {
   const signOut = useConfirmedSignOut();
 
   return (
-    <Screen title={t('common.tabs.Account')} contentStyle={styles.content}>
+    <Screen title={t('common.tabs.Account')}>
       <IdentityCard user={user} onPress={() => navigation.navigate('EditAccount')} />
       {user.role === 'dietitian' && <PracticeRows />}
 

@@ -19,7 +19,7 @@ export function IdentityCard({ user, onPress }: { user: User; onPress(): void })
     >
       <Avatar name={user.fullName} photoUrl={user.photoUrl} size={64} />
       <View style={styles.identity}>
-        <Text variant="value" numberOfLines={2}>
+        <Text variant="value" numberOfLines={3}>
           {user.fullName}
         </Text>
         <Text variant="bodySmall" color="textSecondary">
