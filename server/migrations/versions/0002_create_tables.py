@@ -191,7 +191,7 @@ def upgrade() -> None:
         "dietitian_profiles",
         [
             sa.literal_column(
-                "(LEAST(CASE WHEN 'online'::text = ANY (modes::text[]) THEN price_online ELSE NULL::integer END, CASE WHEN 'in_person'::text = ANY (modes::text[]) THEN price_in_person ELSE NULL::integer END))"
+                "(LEAST(\nCASE\n WHEN 'online'::text = ANY (modes::text[]) THEN price_online\n ELSE NULL::integer\nEND, \nCASE\n WHEN 'in_person'::text = ANY (modes::text[]) THEN price_in_person\n ELSE NULL::integer\nEND))"
             ),
             "rating_count",
             "user_id",
@@ -204,7 +204,7 @@ def upgrade() -> None:
         "dietitian_profiles",
         [
             sa.literal_column(
-                "(CASE WHEN 'in_person'::text = ANY (modes::text[]) THEN price_in_person ELSE NULL::integer END)"
+                "(\nCASE\n WHEN 'in_person'::text = ANY (modes::text[]) THEN price_in_person\n ELSE NULL::integer\nEND)"
             ),
             "rating_count",
             "user_id",
@@ -217,7 +217,7 @@ def upgrade() -> None:
         "dietitian_profiles",
         [
             sa.literal_column(
-                "(CASE WHEN 'online'::text = ANY (modes::text[]) THEN price_online ELSE NULL::integer END)"
+                "(\nCASE\n WHEN 'online'::text = ANY (modes::text[]) THEN price_online\n ELSE NULL::integer\nEND)"
             ),
             "rating_count",
             "user_id",
