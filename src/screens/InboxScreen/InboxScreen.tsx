@@ -6,7 +6,7 @@ import { useCurrentUser } from '../../auth';
 import { EmptyState, IconButton, PagedList, Screen, Text, useSnackbar } from '../../components';
 import type { ScreenProps } from '../../navigation';
 import { useOpenNotification } from '../../notifications/useOpenNotification';
-import { formatRelativeDay, toDateKey } from '../../utils';
+import { formatLongDay, toDateKey } from '../../utils';
 import { NotificationCard } from './NotificationCard';
 import { PermissionCard } from './PermissionCard';
 import { styles } from './styles';
@@ -56,7 +56,7 @@ export function InboxScreen({ navigation }: ScreenProps<'Inbox'>) {
           <>
             {isFirstOfDay(item.createdAt, index) && (
               <Text role="heading" variant="label" color="textSecondary" style={styles.dayHeading}>
-                {formatRelativeDay(item.createdAt, now)}
+                {formatLongDay(item.createdAt, now)}
               </Text>
             )}
             <NotificationCard notification={item} onPress={openNotification} />
