@@ -25,6 +25,9 @@
       * {
         scrollbar-width: none;
       }
+      textarea {
+        field-sizing: content;
+      }
       input:focus,
       textarea:focus {
         outline: none;

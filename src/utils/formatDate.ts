@@ -41,8 +41,7 @@ export type DateStyle = keyof typeof PATTERNS;
 const REFERENCE_SUNDAY = '2023-12-31';
 const DAYS_PER_WEEK = 7;
 
-export function formatDate(value: DateInput, style: DateStyle = 'dayMonth'): string {
-  const language = getLanguage();
+export function formatDate(value: DateInput, style: DateStyle = 'dayMonth', language = getLanguage()): string {
   return format(parseISO(toDateKey(value)), PATTERNS[style][language], { locale: LOCALES[language] });
 }
 

@@ -1,0 +1,1 @@
+export { PdfPreviewScreen as default } from './PdfPreviewScreen';
