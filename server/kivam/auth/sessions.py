@@ -15,7 +15,10 @@ from kivam.realtime.service import publish_session_revocation
 
 SESSION_LIFETIME = timedelta(days=90)
 
-SESSION_USER_STATEMENT = select(User).join(UserSession).where(UserSession.id == bindparam("session_id"))
+# A sign-in that races the account's deletion can leave a session behind, so deleted users are excluded here.
+SESSION_USER_STATEMENT = (
+    select(User).join(UserSession).where(UserSession.id == bindparam("session_id"), col(User.deleted_at).is_(None))
+)
 
 
 @dataclass(frozen=True)

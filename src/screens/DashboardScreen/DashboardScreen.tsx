@@ -1,0 +1,78 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { useNow } from '../../api';
+import { useDashboard } from '../../api/dashboard';
+import { QueryView, Screen, Skeleton, SkeletonRows, StatTile } from '../../components';
+import { AppointmentActionsSheet } from '../../components/appointments';
+import { useRefetchOnFocus } from '../../hooks';
+import type { TabScreenProps } from '../../navigation';
+import { layout } from '../../theme';
+import { formatDate, formatMoney } from '../../utils';
+import { AwaitingOutcomeSection } from './AwaitingOutcomeSection';
+import { DashboardHeader } from './DashboardHeader';
+import { NextAppointmentCard } from './NextAppointmentCard';
+import { SetupCard } from './SetupCard';
+import { TodaySection } from './TodaySection';
+
+function DashboardSkeleton() {
+  return (
+    <>
+      <Skeleton height={170} />
+      <Skeleton height={112} />
+      <SkeletonRows count={3} />
+    </>
+  );
+}
+
+export function DashboardScreen({ navigation }: TabScreenProps<'Dashboard'>) {
+  const { t } = useTranslation();
+  const now = useNow(10_000);
+  const query = useDashboard();
+  const [selectedId, setSelectedId] = useState<string>();
+  useRefetchOnFocus(query.refetch);
+
+  return (
+    <Screen header={<DashboardHeader now={now} />} onRefresh={query.refetch}>
+      <SetupCard />
+      <QueryView query={query} skeleton={<DashboardSkeleton />}>
+        {({ nextAppointment, pendingCount, monthIncome, today, awaitingOutcome, awaitingOutcomeCount }) => (
+          <>
+            {nextAppointment && <NextAppointmentCard appointment={nextAppointment} now={now} />}
+            <View style={layout.columns}>
+              <StatTile
+                icon="clock-alert-outline"
+                tone={pendingCount > 0 ? 'warning' : 'neutral'}
+                label={t('dashboard.pendingRequests')}
+                value={String(pendingCount)}
+                onPress={() => navigation.navigate('Requests')}
+              />
+              <StatTile
+                icon="trending-up"
+                tone="primary"
+                label={t('dashboard.monthIncome', { month: formatDate(now, 'month') })}
+                value={formatMoney(monthIncome)}
+                onPress={() => navigation.navigate('Finance')}
+              />
+            </View>
+            <TodaySection
+              appointments={today}
+              onSelect={setSelectedId}
+              onOpenCalendar={() => navigation.navigate('Calendar')}
+            />
+            <AwaitingOutcomeSection
+              appointments={awaitingOutcome}
+              totalCount={awaitingOutcomeCount}
+              onSelect={setSelectedId}
+            />
+            <AppointmentActionsSheet
+              appointment={[...today, ...awaitingOutcome].find(({ id }) => id === selectedId)}
+              onDismiss={() => setSelectedId(undefined)}
+            />
+          </>
+        )}
+      </QueryView>
+    </Screen>
+  );
+}

@@ -1,0 +1,53 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useInvalidateQueries, useNow } from '../../api';
+import type { LedgerEntry } from '../../api/ledger';
+import { Fab, Screen, SegmentedControl } from '../../components';
+import { toMonthKey } from '../../utils';
+import { EntrySheet } from './EntrySheet';
+import { ExportReportButton } from './ExportReportButton';
+import { LedgerList } from './LedgerList';
+import { MonthStepper } from './MonthStepper';
+import { ReportView } from './ReportView';
+
+const VIEWS = ['accounting', 'report'] as const;
+
+export function FinanceScreen() {
+  const { t } = useTranslation();
+  const currentMonth = toMonthKey(useNow(60_000));
+  const [month, setMonth] = useState(currentMonth);
+  const [view, setView] = useState<(typeof VIEWS)[number]>('accounting');
+  const [openSheet, setOpenSheet] = useState<{ entry?: LedgerEntry } | null>(null);
+  const invalidate = useInvalidateQueries();
+  const isAccounting = view === 'accounting';
+
+  return (
+    <Screen
+      title={t('finance.title')}
+      isScrollable={!isAccounting}
+      onRefresh={() => invalidate('reports')}
+      actions={!isAccounting && <ExportReportButton month={month} />}
+      fab={isAccounting && <Fab label={t('finance.entry.add')} onPress={() => setOpenSheet({})} requiresNetwork />}
+      toolbar={
+        <>
+          <SegmentedControl
+            options={VIEWS.map((value) => ({ value, label: t(`finance.views.${value}`) }))}
+            value={view}
+            onChange={setView}
+          />
+          <MonthStepper month={month} maximumMonth={currentMonth} onChange={setMonth} />
+        </>
+      }
+    >
+      {isAccounting ? (
+        <LedgerList key={month} month={month} onEdit={(entry) => setOpenSheet({ entry })} />
+      ) : (
+        <ReportView month={month} currentMonth={currentMonth} onSelectMonth={setMonth} />
+      )}
+      {openSheet && (
+        <EntrySheet entry={openSheet.entry} month={month} onSaved={setMonth} onDismiss={() => setOpenSheet(null)} />
+      )}
+    </Screen>
+  );
+}

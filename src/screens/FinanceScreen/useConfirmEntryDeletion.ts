@@ -1,0 +1,32 @@
+import { useTranslation } from 'react-i18next';
+
+import { useDeleteLedgerEntry, type LedgerEntry } from '../../api/ledger';
+import { useConfirm, useSnackbar } from '../../components';
+import { formatMoney } from '../../utils';
+
+/** Returns a function that asks, deletes the entry, and then calls `onDeleted`. */
+export function useConfirmEntryDeletion(onDeleted?: () => void) {
+  const { t } = useTranslation();
+  const confirm = useConfirm();
+  const { showMessage, showError } = useSnackbar();
+  const deletion = useDeleteLedgerEntry();
+
+  return async (entry: LedgerEntry) => {
+    const isConfirmed = await confirm({
+      title: t('finance.entry.deleteTitle'),
+      message: t('finance.entry.deleteMessage', { amount: formatMoney(entry.amount) }),
+      confirmLabel: t('common.delete'),
+      isDestructive: true,
+    });
+    if (!isConfirmed) {
+      return;
+    }
+    try {
+      await deletion.mutateAsync(entry.id);
+      showMessage(t('finance.entry.deleted'));
+      onDeleted?.();
+    } catch (error) {
+      showError(error);
+    }
+  };
+}
