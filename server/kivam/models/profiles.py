@@ -1,5 +1,6 @@
 from decimal import Decimal
 from enum import StrEnum
+from typing import Any
 from uuid import UUID
 
 from sqlalchemy import Index, text
@@ -33,20 +34,39 @@ class Specialty(StrEnum):
     PLANT_BASED = "plant_based"
 
 
+# A query and its index must share one expression without bound parameters. Alembic compares each with the
+# form that PostgreSQL prints, line breaks included.
+SORT_RATING_SQL = "COALESCE(rating_avg, 0::numeric)"
+OFFERED_PRICE_SQL = {
+    mode: f"\nCASE\n WHEN '{mode}'::text = ANY (modes::text[]) THEN price_{mode}\n ELSE NULL::integer\nEND"
+    for mode in Mode
+}
+"""A profile keeps the price of a mode that it no longer offers."""
+LOWEST_PRICE_SQL = f"LEAST({', '.join(OFFERED_PRICE_SQL.values())})"
+
+
+def build_search_index(name: str, sort_expression: str, **options: Any) -> Index:
+    return Index(
+        f"ix_dietitian_profiles_{name}",
+        text(f"({sort_expression})"),
+        "rating_count",
+        "user_id",
+        postgresql_where=text("published"),
+        **options,
+    )
+
+
 class DietitianProfile(SQLModel, table=True):
     """Created empty at sign-up. Its row is also the lock of the dietitian's schedule."""
 
     __tablename__ = "dietitian_profiles"
     __table_args__ = (
-        # In search's default order, and with every column that it filters or sorts by, so that no bio is read.
-        Index(
-            "ix_dietitian_profiles_search",
-            text("COALESCE(rating_avg, 0::numeric)"),
-            "rating_count",
-            "user_id",
-            postgresql_include=["city", "modes", "specialties", "rating_avg", "price_online", "price_in_person"],
-            postgresql_where=text("published"),
+        # Includes every filter column, so that counting the matches reads no bio.
+        build_search_index(
+            "rating", SORT_RATING_SQL, postgresql_include=["city", "modes", "specialties", "rating_avg"]
         ),
+        build_search_index("lowest_price", LOWEST_PRICE_SQL),
+        *(build_search_index(f"price_{mode}", expression) for mode, expression in OFFERED_PRICE_SQL.items()),
         Index(None, "city"),
     )
 

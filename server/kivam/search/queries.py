@@ -3,13 +3,26 @@ from typing import Annotated, Any
 from uuid import UUID
 
 from pydantic import Field
-from sqlalchemy import ColumnElement, Select, any_, bindparam, case, func, literal, literal_column, or_, select, true
+from sqlalchemy import (
+    ColumnElement,
+    Integer,
+    Numeric,
+    Select,
+    any_,
+    bindparam,
+    literal,
+    literal_column,
+    or_,
+    select,
+    true,
+)
 from sqlmodel import col
 
 from kivam.availability.queries import SCHEDULE_JSON
 from kivam.core.pagination import Keyset
 from kivam.core.people import build_name_filter
 from kivam.models import DietitianProfile, Mode, Role, User
+from kivam.models.profiles import LOWEST_PRICE_SQL, OFFERED_PRICE_SQL, SORT_RATING_SQL
 from kivam.search.schemas import DietitianQuery, DietitianSort
 
 # The app shows "Dyt." before a name, so people type it. It is not part of the stored name.
@@ -18,19 +31,9 @@ TITLE_WORDS = {"dyt", "dyt.", "diyetisyen"}
 SortInteger = Annotated[int, Field(ge=0, lt=2**31)]
 SortRating = Annotated[Decimal, Field(ge=0, le=5, decimal_places=1)]
 
-
-def build_mode_filter(mode: Mode) -> ColumnElement[bool]:
-    return literal(mode.value) == any_(col(DietitianProfile.modes))
-
-
-# A profile keeps the price of a mode that it no longer offers.
-OFFERED_PRICES = {
-    Mode.ONLINE: case((build_mode_filter(Mode.ONLINE), col(DietitianProfile.price_online))),
-    Mode.IN_PERSON: case((build_mode_filter(Mode.IN_PERSON), col(DietitianProfile.price_in_person))),
-}
-LOWEST_PRICE = func.least(*OFFERED_PRICES.values())
-# A bound 0 would not match the expression of the index ix_dietitian_profiles_search.
-SORT_RATING = func.coalesce(col(DietitianProfile.rating_avg), literal_column("0"))
+OFFERED_PRICES = {mode: literal_column(expression, Integer) for mode, expression in OFFERED_PRICE_SQL.items()}
+LOWEST_PRICE = literal_column(LOWEST_PRICE_SQL, Integer)
+SORT_RATING = literal_column(SORT_RATING_SQL, Numeric(2, 1))
 
 SELECT_DIETITIANS: Select[*tuple[Any, ...]] = select(
     col(DietitianProfile.user_id).label("id"),
@@ -58,7 +61,7 @@ def build_search_conditions(query: DietitianQuery) -> list[ColumnElement[bool]]:
     if query.city:
         conditions.append(col(DietitianProfile.city) == query.city)
     if query.mode:
-        conditions.append(build_mode_filter(query.mode))
+        conditions.append(literal(query.mode.value) == any_(col(DietitianProfile.modes)))
     if query.specialty:
         conditions.append(literal(query.specialty.value) == any_(col(DietitianProfile.specialties)))
     if query.min_rating:
