@@ -17,7 +17,7 @@ export function AppointmentsScreen() {
     <Screen
       title={t('appointments.list.title')}
       actions={<InboxButton />}
-      toolbar={<SegmentedControl role="tab" options={options} value={period} onChange={setPeriod} />}
+      toolbar={<SegmentedControl<typeof period> role="tab" options={options} value={period} onChange={setPeriod} />}
       isScrollable={false}
     >
       <AppointmentList key={period} period={period} />
