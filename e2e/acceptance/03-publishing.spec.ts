@@ -8,7 +8,7 @@ test('Publishing: a missing license number blocks it and is named', async ({ pag
 
   await page.getByRole('switch', { name: 'Publish' }).click();
 
-  await expect(page.getByText('To publish, complete: License number', { exact: true })).toBeInViewport();
+  await expect(page.getByText('To publish, complete: License number', { exact: true })).toBeInViewport({ ratio: 1 });
   await expect(page.getByRole('switch', { name: 'Publish' })).not.toBeChecked();
   await expect(page.getByRole('dialog')).toBeHidden();
 });

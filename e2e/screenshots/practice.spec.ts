@@ -33,7 +33,7 @@ test('calendar sheets', async ({ page, demoDietitian, openApp, capture }) => {
   await page.getByRole('switch', { name: 'Tüm gün' }).click();
   await pressButton(page, 'Randevuya kapat');
   await capture('block-conflicts');
-  await pressButton(page, 'Tamam');
+  await pressButton(page, /^Tamam$/);
   await capture('calendar-with-block');
   await pressButton(page, /^3 Mart Çarşamba, \d+ randevu/);
   await page
@@ -71,7 +71,7 @@ test('profile parts', async ({ page, demoDietitian, openApp, capture }) => {
   await pressButton(page, /^İl, /);
   await page.getByRole('dialog').locator('input').fill('is');
   await capture('profile-city');
-  await pressButton(page, 'Kapat');
+  await pressButton(page, /^Kapat$/);
   await page.getByRole('textbox', { name: 'Yüz yüze ücret' }).fill('1.25.0');
   await pressButton(page, 'Kaydet');
   await capture('profile-invalid');

@@ -1,7 +1,6 @@
-import { useCallback, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { CalendarProvider } from 'react-native-calendars';
 
 import { useNow } from '../../api';
 import { useCalendarWeek } from '../../api/calendar';
@@ -15,6 +14,7 @@ import { styles } from './styles';
 import { WeekBody } from './WeekBody';
 import { WeekHeader } from './WeekHeader';
 import { DAYS_PER_WEEK, getWeekStart, splitIntoDays } from './weekLayout';
+import { WeekSwipeArea } from './WeekSwipeArea';
 
 const EMPTY_WEEK = { appointments: [], blocks: [], workingRanges: [] };
 
@@ -32,12 +32,6 @@ export function CalendarScreen({ navigation }: TabScreenProps<'Calendar'>) {
   const days = useMemo(() => splitIntoDays(weekStart, query.data ?? EMPTY_WEEK), [weekStart, query.data]);
 
   const shiftWeek = (weekCount: number) => setSelectedWeekStart(shiftDateKey(weekStart, weekCount * DAYS_PER_WEEK));
-  const openDay = useCallback((dateKey: string) => setSheet({ type: 'day', dateKey }), []);
-  const handleDateChanged = useCallback((dateKey: string, source: string) => {
-    if (source === 'weekScroll') {
-      setSelectedWeekStart(getWeekStart(dateKey));
-    }
-  }, []);
 
   return (
     <Screen
@@ -70,23 +64,28 @@ export function CalendarScreen({ navigation }: TabScreenProps<'Calendar'>) {
       }
       isScrollable={false}
     >
-      <CalendarProvider date={weekStart} onDateChanged={handleDateChanged}>
-        <View style={styles.headerRow}>
-          <View style={styles.headerGutter}>
-            {weekStart !== currentWeekStart && (
-              <IconButton
-                icon="calendar-today"
-                color="primary"
-                background="transparent"
-                label={t('calendar.thisWeek')}
-                onPress={() => setSelectedWeekStart(null)}
-              />
-            )}
-          </View>
-          <WeekHeader days={days} today={toDateKey(now)} onDayPress={openDay} />
+      <View style={styles.headerRow}>
+        <View style={styles.headerGutter}>
+          {weekStart !== currentWeekStart && (
+            <IconButton
+              icon="calendar-today"
+              color="primary"
+              background="transparent"
+              label={t('calendar.thisWeek')}
+              onPress={() => setSelectedWeekStart(null)}
+            />
+          )}
         </View>
-        <WeekBody query={query} days={days} now={now} onSwipe={shiftWeek} onOpenSheet={setSheet} />
-      </CalendarProvider>
+        <WeekSwipeArea onSwipe={shiftWeek}>
+          <WeekHeader
+            weekStart={weekStart}
+            days={days}
+            today={toDateKey(now)}
+            onDayPress={(dateKey) => query.data && setSheet({ type: 'day', dateKey })}
+          />
+        </WeekSwipeArea>
+      </View>
+      <WeekBody query={query} days={days} now={now} onSwipe={shiftWeek} onOpenSheet={setSheet} />
       {sheet && <CalendarSheets sheet={sheet} days={days} onOpenSheet={setSheet} />}
     </Screen>
   );

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { Schema } from '../../api';
 import type { Block } from '../../api/calendar';
 import { useSnackbar } from '../../components';
-import { AppointmentActionsSheet } from '../../components/appointments/AppointmentActionsSheet';
+import { AppointmentActionsSheet } from '../../components/appointments';
 import { ConflictsSheet, type ConflictingAppointment } from '../../components/practice';
 import type { DateInput } from '../../utils';
 import { BlockFormSheet } from './BlockFormSheet';
@@ -48,7 +48,7 @@ export function CalendarSheets({ sheet, days, onOpenSheet }: CalendarSheetsProps
     }
     case 'appointment': {
       const entry = days.flatMap((day) => day.appointments).find(({ item }) => item.id === sheet.appointmentId);
-      return entry && <AppointmentActionsSheet appointment={entry.item} onDismiss={closeSheet} />;
+      return <AppointmentActionsSheet appointment={entry?.item} onDismiss={closeSheet} />;
     }
     case 'block':
       return <BlockSheet block={sheet.block} onDismiss={closeSheet} />;

@@ -37,7 +37,7 @@ export function DayColumn({ day, scale, now, onOpenSheet }: DayColumnProps) {
             tabIndex={-1}
             disabled={isOffline || hour < nowHour}
             onLongPress={() => onOpenSheet({ type: 'newBlock', start })}
-            style={({ pressed }) => [styles.hourCell, { height: scale.hourHeight }, pressed && styles.pressedHourCell]}
+            style={({ pressed }) => [styles.hourCell, { height: scale.hourHeight }, pressed && styles.pressed]}
           />
         );
       })}

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { getServerNow } from '../../api';
 import { BottomSheet, Button, ListGroup, ListRow, Text } from '../../components';
-import { AppointmentRow } from '../../components/appointments/AppointmentRow';
+import { AppointmentRow } from '../../components/appointments';
 import { formatDate, toDateKey } from '../../utils';
 import { formatBlockInterval, getBlockTitle, getDefaultBlockStart } from './blockValues';
 import type { OpenSheet } from './CalendarSheets';
@@ -41,6 +41,7 @@ export function DaySheet({ day: { dateKey, appointments, blocks }, onOpenSheet, 
         <AppointmentRow
           key={appointment.id}
           appointment={appointment}
+          isDateHidden
           onPress={() => onOpenSheet({ type: 'appointment', appointmentId: appointment.id })}
         />
       ))}

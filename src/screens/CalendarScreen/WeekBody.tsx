@@ -1,6 +1,5 @@
 import { useEffect, useEffectEvent, useMemo, useRef } from 'react';
-import { ScrollView, View } from 'react-native';
-import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
+import { ScrollView } from 'react-native';
 
 import type { useCalendarWeek } from '../../api/calendar';
 import { QueryView, useRefreshControl, useScreenContentStyle } from '../../components';
@@ -12,10 +11,8 @@ import { Legend } from './Legend';
 import { styles } from './styles';
 import { GridSkeleton, WeekGrid } from './WeekGrid';
 import { createGridScale, getMinuteOfDay, type CalendarDay } from './weekLayout';
+import { WeekSwipeArea } from './WeekSwipeArea';
 
-const SWIPE_ACTIVATION_DISTANCE = 24;
-const SWIPE_VERTICAL_TOLERANCE = 16;
-const SWIPE_DISTANCE = 56;
 const MINUTES_ABOVE_NOW = 3 * MINUTES_PER_HOUR;
 
 interface WeekBodyProps {
@@ -31,17 +28,6 @@ export function WeekBody({ query, days, now, onSwipe, onOpenSheet }: WeekBodyPro
   const contentStyle = useScreenContentStyle();
   const refreshControl = useRefreshControl(query.refetch);
   const scale = useMemo(() => createGridScale(days), [days]);
-
-  const swipeGesture = usePanGesture({
-    activeOffsetX: [-SWIPE_ACTIVATION_DISTANCE, SWIPE_ACTIVATION_DISTANCE],
-    failOffsetY: [-SWIPE_VERTICAL_TOLERANCE, SWIPE_VERTICAL_TOLERANCE],
-    runOnJS: true,
-    onDeactivate: ({ translationX }) => {
-      if (Math.abs(translationX) >= SWIPE_DISTANCE) {
-        onSwipe(-Math.sign(translationX));
-      }
-    },
-  });
 
   const scrollToNow = useEffectEvent(() => {
     const y = scale.getOffset(getMinuteOfDay(toDateKey(now), now) - MINUTES_ABOVE_NOW);
@@ -61,18 +47,16 @@ export function WeekBody({ query, days, now, onSwipe, onOpenSheet }: WeekBodyPro
       indicatorStyle="white"
       contentContainerStyle={[contentStyle, styles.body]}
     >
-      <GestureDetector gesture={swipeGesture} touchAction="pan-y">
-        <View collapsable={false} style={layout.stack}>
-          <QueryView query={query} skeleton={<GridSkeleton scale={scale} />}>
-            {() => (
-              <>
-                <WeekGrid days={days} scale={scale} now={now} onOpenSheet={onOpenSheet} />
-                <Legend />
-              </>
-            )}
-          </QueryView>
-        </View>
-      </GestureDetector>
+      <WeekSwipeArea onSwipe={onSwipe} style={layout.stack}>
+        <QueryView query={query} skeleton={<GridSkeleton scale={scale} />}>
+          {() => (
+            <>
+              <WeekGrid days={days} scale={scale} now={now} onOpenSheet={onOpenSheet} />
+              <Legend />
+            </>
+          )}
+        </QueryView>
+      </WeekSwipeArea>
     </ScrollView>
   );
 }

@@ -1,24 +1,21 @@
-import { useCallback, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
-import { WeekCalendar, type DateData } from 'react-native-calendars';
+import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { CalendarProvider, WeekCalendar, type DateData } from 'react-native-calendars';
 
-import { Text, Touchable } from '../../components';
+import { Text } from '../../components';
 import { calendarTheme, layout } from '../../theme';
-import { formatDate } from '../../utils';
-import { GRID_END_PADDING, GUTTER_WIDTH, MAX_GRID_FONT_SCALE, styles } from './styles';
+import { formatDate, toMonthKey } from '../../utils';
+import { GRID_END_PADDING, GUTTER_WIDTH, HEADER_HEIGHT, MAX_GRID_FONT_SCALE, styles } from './styles';
 import type { CalendarDay } from './weekLayout';
 
 const MONDAY = 1;
 
 interface HeaderDayProps {
   date?: DateData;
-  /** Only the days of the visible week have one. */
-  marking?: { today?: boolean; marked?: boolean; accessibilityLabel?: string };
-  onPress?(date?: DateData): void;
+  marking?: { today?: boolean; marked?: boolean };
 }
 
-function HeaderDay({ date, marking, onPress }: HeaderDayProps) {
+function HeaderDay({ date, marking }: HeaderDayProps) {
   // The library memoizes its days, so each has to follow the language by itself.
   useTranslation();
   if (!date) {
@@ -26,10 +23,8 @@ function HeaderDay({ date, marking, onPress }: HeaderDayProps) {
   }
   const isToday = marking?.today;
   return (
-    <Touchable
-      aria-hidden={!marking}
-      aria-label={marking?.accessibilityLabel}
-      onPress={() => onPress?.(date)}
+    <View
+      testID={`header-day-${date.dateString}`}
       style={[layout.center, styles.headerDay, isToday && styles.headerToday]}
     >
       <Text variant="small" color={isToday ? 'onPrimary' : 'textSecondary'} maxFontSizeMultiplier={MAX_GRID_FONT_SCALE}>
@@ -39,46 +34,57 @@ function HeaderDay({ date, marking, onPress }: HeaderDayProps) {
         {date.day}
       </Text>
       <View style={[styles.dot, marking?.marked && (isToday ? styles.todayDot : styles.markedDot)]} />
-    </Touchable>
+    </View>
   );
 }
 
 interface WeekHeaderProps {
+  weekStart: string;
   days: CalendarDay[];
   today: string;
   onDayPress(dateKey: string): void;
 }
 
-/** Pages between weeks through the `CalendarProvider` above it. */
-export function WeekHeader({ days, today, onDayPress }: WeekHeaderProps) {
+/**
+ * `WeekCalendar` reports only the first page change of a drag, so its own paging could leave it on another week than
+ * the grid. It therefore takes no touches, and the buttons lie over it.
+ */
+export function WeekHeader({ weekStart, days, today, onDayPress }: WeekHeaderProps) {
   const { t } = useTranslation();
   const width = useWindowDimensions().width - GUTTER_WIDTH - GRID_END_PADDING;
-  const handleDayPress = useCallback((date: DateData) => onDayPress(date.dateString), [onDayPress]);
-
-  const markedDates = useMemo(
-    () =>
-      Object.fromEntries(
-        days.map(({ dateKey, appointments: { length: count } }) => {
-          const accessibilityLabel = `${formatDate(dateKey, 'dayMonthWeekday')}, ${t('calendar.appointmentCount', { count })}`;
-          return [dateKey, { today: dateKey === today, marked: count > 0, accessibilityLabel }];
-        }),
-      ),
-    [days, today, t],
+  const markedDates = Object.fromEntries(
+    days.map(({ dateKey, appointments }) => [dateKey, { today: dateKey === today, marked: appointments.length > 0 }]),
   );
 
   return (
-    <View key={width} style={{ width }}>
-      <WeekCalendar
-        firstDay={MONDAY}
-        calendarWidth={width}
-        hideDayNames
-        allowShadow={false}
-        theme={calendarTheme}
-        style={styles.week}
-        markedDates={markedDates}
-        dayComponent={HeaderDay}
-        onDayPress={handleDayPress}
-      />
+    <View style={{ width, height: HEADER_HEIGHT }}>
+      {/* The library fixes its page width, and a range of 50 weeks each way, when it mounts. */}
+      <View key={`${width}-${toMonthKey(weekStart)}`} aria-hidden style={styles.weekCalendar}>
+        <CalendarProvider date={weekStart}>
+          <WeekCalendar
+            firstDay={MONDAY}
+            calendarWidth={width}
+            calendarHeight={HEADER_HEIGHT}
+            hideDayNames
+            allowShadow={false}
+            theme={calendarTheme}
+            style={styles.week}
+            markedDates={markedDates}
+            dayComponent={HeaderDay}
+          />
+        </CalendarProvider>
+      </View>
+      <View style={[StyleSheet.absoluteFill, styles.dayButtons]}>
+        {days.map(({ dateKey, appointments: { length: count } }) => (
+          <Pressable
+            key={dateKey}
+            role="button"
+            aria-label={`${formatDate(dateKey, 'dayMonthWeekday')}, ${t('calendar.appointmentCount', { count })}`}
+            onPress={() => onDayPress(dateKey)}
+            style={({ pressed }) => [styles.dayButton, pressed && styles.pressed]}
+          />
+        ))}
+      </View>
     </View>
   );
 }

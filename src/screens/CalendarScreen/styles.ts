@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { colors, radius, spacing } from '../../theme';
 
 export const GUTTER_WIDTH = 48;
+export const HEADER_HEIGHT = 56;
 export const GRID_END_PADDING = spacing.sm;
 /** The columns cannot grow, so a day's sheet carries the same content at full font scale. */
 export const MAX_GRID_FONT_SCALE = 1.15;
@@ -13,8 +14,11 @@ const NOW_DOT_SIZE = 8;
 export const styles = StyleSheet.create({
   headerRow: { flexDirection: 'row', alignItems: 'center', paddingBottom: spacing.xs },
   headerGutter: { width: GUTTER_WIDTH, alignItems: 'flex-end' },
+  weekCalendar: { flex: 1, pointerEvents: 'none' },
+  dayButtons: { flexDirection: 'row' },
+  dayButton: { flex: 1, borderRadius: radius.slot },
   week: { marginTop: 0, marginBottom: 0, paddingLeft: 0, paddingRight: 0 },
-  headerDay: { alignSelf: 'stretch', marginHorizontal: 1, paddingVertical: spacing.xs, borderRadius: radius.slot },
+  headerDay: { alignSelf: 'stretch', marginHorizontal: 1, height: HEADER_HEIGHT, borderRadius: radius.slot },
   headerToday: { backgroundColor: colors.primary },
   dot: { width: DOT_SIZE, height: DOT_SIZE, marginBottom: 2, borderRadius: radius.full },
   markedDot: { backgroundColor: colors.primary },
@@ -27,7 +31,7 @@ export const styles = StyleSheet.create({
   skeletonColumn: { paddingHorizontal: 1 },
   workingSpan: { position: 'absolute', left: 1, right: 1, backgroundColor: colors.surface },
   hourCell: { borderTopWidth: 1, borderTopColor: colors.border },
-  pressedHourCell: { backgroundColor: colors.borderStrong },
+  pressed: { backgroundColor: colors.borderStrong },
 
   cell: { position: 'absolute', left: 1, right: 1, borderRadius: spacing.sm, overflow: 'hidden' },
   cellText: { fontSize: 11, lineHeight: 14, letterSpacing: -0.2 },

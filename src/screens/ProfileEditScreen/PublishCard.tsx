@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Badge, Button, Card, Notice, Text } from '../../components';
+import { Badge, Button, Card, Field, Notice, Text } from '../../components';
 import { Toggle } from '../../components/practice';
 import { useIsOffline } from '../../hooks';
 import { layout } from '../../theme';
@@ -70,7 +70,11 @@ export function PublishCard({ editor, showsHoursWarning }: PublishCardProps) {
           onChange={editor.togglePublished}
         />
       </View>
-      <Notice message={refusedLabels && t('profile.publishing.refused', { fields: refusedLabels })} />
+      {refusedLabels ? (
+        <Field scrollRequestId={editor.refusalCount}>
+          <Notice message={t('profile.publishing.refused', { fields: refusedLabels })} />
+        </Field>
+      ) : null}
       {!published && <Checklist items={editor.checklist} />}
       {showsHoursWarning && (
         <>

@@ -5,14 +5,15 @@ import { View } from 'react-native';
 import type { Schema } from '../../api';
 import { Card, Field, IconBubble, SectionHeader, Text, TextField } from '../../components';
 import { Toggle } from '../../components/practice';
+import { MODE_ICONS } from '../../constants/modes';
 import { layout } from '../../theme';
 import { toggleItem } from '../../utils/toggleItem';
 import { styles } from './styles';
 import type { ProfileEditor } from './useProfileEditor';
 
-const MODE_DETAILS = {
-  online: { icon: 'video', priceField: 'priceOnline', otherFields: [] },
-  in_person: { icon: 'map-marker', priceField: 'priceInPerson', otherFields: ['clinicAddress'] },
+const MODE_FIELDS = {
+  online: { priceField: 'priceOnline', otherFields: [] },
+  in_person: { priceField: 'priceInPerson', otherFields: ['clinicAddress'] },
 } as const;
 
 interface ModeCardProps {
@@ -23,7 +24,7 @@ interface ModeCardProps {
 
 function ModeCard({ editor: { form, getFieldError }, mode, children }: ModeCardProps) {
   const { t } = useTranslation();
-  const { icon, priceField, otherFields } = MODE_DETAILS[mode];
+  const { priceField, otherFields } = MODE_FIELDS[mode];
   const isOffered = form.values.modes.includes(mode);
   // An invalid value blocks saving even when its mode is off, so it has to stay visible.
   const hasError = [priceField, ...otherFields].some((field) => getFieldError(field));
@@ -31,7 +32,7 @@ function ModeCard({ editor: { form, getFieldError }, mode, children }: ModeCardP
   return (
     <Card style={[layout.stack, styles.modeCard]}>
       <View style={layout.row}>
-        <IconBubble name={icon} tone={isOffered ? 'primary' : undefined} />
+        <IconBubble name={MODE_ICONS[mode]} tone={isOffered ? 'primary' : undefined} />
         <View style={layout.fill}>
           <Text variant="bodyStrong">{t(`common.mode.${mode}`)}</Text>
           <Text variant="caption" color="textSecondary">

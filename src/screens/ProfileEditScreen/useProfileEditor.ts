@@ -21,7 +21,7 @@ export function useProfileEditor(profile: Profile) {
   const { showMessage } = useSnackbar();
   const saveMutation = useSaveProfile();
   const publishing = usePublishing();
-  const [wasPublishRefused, setWasPublishRefused] = useState(false);
+  const [refusalCount, setRefusalCount] = useState(0);
   const isSavedRef = useRef(false);
   const initialValues = useMemo(() => toProfileValues(profile), [profile]);
 
@@ -42,7 +42,7 @@ export function useProfileEditor(profile: Profile) {
 
   const checklist = buildChecklist(profile.publishRequirements, form.values);
   const missingFields = checklist.filter((item) => !item.isComplete).map((item) => item.field);
-  const refusedFields = wasPublishRefused ? missingFields : [];
+  const refusedFields = refusalCount > 0 ? missingFields : [];
 
   /** Resolves to false when a field is invalid or the request fails. */
   async function saveChanges(): Promise<boolean> {
@@ -60,7 +60,7 @@ export function useProfileEditor(profile: Profile) {
       }
       return;
     }
-    setWasPublishRefused(missingFields.length > 0);
+    setRefusalCount(missingFields.length > 0 ? refusalCount + 1 : 0);
     if (missingFields.length === 0 && (await saveChanges())) {
       await publishing.setPublished(true);
     }
@@ -89,6 +89,7 @@ export function useProfileEditor(profile: Profile) {
     form,
     checklist,
     refusedFields,
+    refusalCount,
     isBusy: form.isSubmitting || publishing.isPending,
     saveChanges,
     togglePublished,
