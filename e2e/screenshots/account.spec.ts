@@ -53,7 +53,7 @@ test('ticket from an appointment', async ({ page, api, openApp, capture }) => {
   await openApp(page, { user: client, locale: 'tr' });
   await page.getByRole('tab', { name: 'Randevular' }).click();
   await pressButton(page, /Selin Arslan/);
-  await page.getByText(/destekle iletişime geçin/i).click();
+  await pressButton(page, 'Destekle iletişime geç');
   await expect(page.getByRole('textbox', { name: 'Konu' })).toBeVisible();
   await capture('new-ticket-appointment');
   await pressButton(page, 'Gönder');
