@@ -111,6 +111,7 @@ export const programs: typeof turkish = {
     saveFirst: 'Save your changes first.',
     duplicate: 'Duplicate program',
     duplicateHint: 'For this client or another',
+    sameClient: 'Same client',
     duplicateTitle: 'Duplicate for whom?',
     openStoredPdf: 'Open the last exported PDF',
     archive: 'Archive',

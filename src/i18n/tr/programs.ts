@@ -29,7 +29,7 @@ export const programs = {
     emptyMessage: 'Bir günü yazıp diğer günlere kopyalayarak birkaç dakikada program hazırlayabilirsiniz.',
   },
   view: {
-    emptyDayTitle: 'Bu gün için öğün yok',
+    emptyDayTitle: 'Seçili günde öğün yok',
     emptyDayMessage: 'Diyetisyeniniz bu güne öğün eklememiş.',
     unavailableTitle: 'Program yayında değil',
     unavailableMessage: 'Diyetisyeniniz bu programı kaldırmış olabilir.',
@@ -49,7 +49,7 @@ export const programs = {
     drop: 'Kısalt',
   },
   day: {
-    emptyTitle: 'Bu gün henüz boş',
+    emptyTitle: 'Henüz öğün yok',
     emptyMessage: 'Hazır öğünlerle başlayın, sonra günü diğer günlere kopyalayın.',
     addUsualMeals: '5 öğünle başla',
     addMeal: 'Öğün ekle',
@@ -109,6 +109,7 @@ export const programs = {
     saveFirst: 'Önce değişiklikleri kaydedin.',
     duplicate: 'Programı çoğalt',
     duplicateHint: 'Bu ya da başka bir danışan için',
+    sameClient: 'Aynı danışan',
     duplicateTitle: 'Kimin için çoğaltılsın?',
     openStoredPdf: 'Son dışa aktarılan PDF’i aç',
     archive: 'Arşivle',

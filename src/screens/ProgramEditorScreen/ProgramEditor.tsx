@@ -22,7 +22,7 @@ export function ProgramEditor({ clientName, ...subject }: EditorSubject & { clie
   const allowLeaving = useUnsavedChangesGuard(editor.hasChanges);
   const { exportPdf, isExporting } = usePdfExport();
   const [isEditingDetails, setIsEditingDetails] = useState(false);
-  const { program } = subject;
+  const { program, recordId } = subject;
   const { draft, dayIndex } = editor;
   const status = program?.status ?? 'draft';
 
@@ -50,7 +50,14 @@ export function ProgramEditor({ clientName, ...subject }: EditorSubject & { clie
             requiresNetwork={!program}
             onPress={exportDraft}
           />
-          {program && <ProgramMenu program={program} hasChanges={editor.hasChanges} allowLeaving={allowLeaving} />}
+          {program && (
+            <ProgramMenu
+              program={program}
+              recordId={recordId}
+              hasChanges={editor.hasChanges}
+              allowLeaving={allowLeaving}
+            />
+          )}
         </>
       }
       footer={<EditorFooter editor={editor} status={status} />}

@@ -12,11 +12,12 @@ import { ClientPickerSheet } from './ClientPickerSheet';
 
 interface ProgramMenuProps {
   program: Program;
+  recordId: string;
   hasChanges: boolean;
   allowLeaving(): void;
 }
 
-export function ProgramMenu({ program, hasChanges, allowLeaving }: ProgramMenuProps) {
+export function ProgramMenu({ program, recordId, hasChanges, allowLeaving }: ProgramMenuProps) {
   const { t } = useTranslation();
   const navigation = useNavigation<ScreenProps<'ProgramEditor'>['navigation']>();
   const confirm = useConfirm();
@@ -118,9 +119,10 @@ export function ProgramMenu({ program, hasChanges, allowLeaving }: ProgramMenuPr
       </BottomSheet>
       {openSheet === 'clients' && (
         <ClientPickerSheet
-          onSelect={(recordId) => {
+          currentRecord={{ id: recordId, client: program.client }}
+          onSelect={(targetRecordId) => {
             closeSheet();
-            navigation.replace('ProgramEditor', { recordId, sourceProgramId: programId });
+            navigation.replace('ProgramEditor', { recordId: targetRecordId, sourceProgramId: programId });
           }}
           onDismiss={closeSheet}
         />

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { useNow } from '../../api';
 import type { Program } from '../../api/programs';
-import { Button, EmptyState, MedicalDisclaimer, Text } from '../../components';
+import { Button, EmptyState, Text } from '../../components';
 import { DayStrip, ProgramHeading, ProgramPhaseBadge } from '../../components/programs';
 import { layout } from '../../theme';
 import { formatLongDay, shiftDateKey } from '../../utils';
@@ -56,7 +56,6 @@ export function ProgramDays({ program }: { program: Program }) {
           message={t('programs.view.emptyDayMessage')}
         />
       )}
-      <MedicalDisclaimer />
     </>
   );
 }

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { hasErrorCode } from '../../api';
 import { useProgram } from '../../api/programs';
-import { EmptyState, IconButton, QueryView, Screen } from '../../components';
+import { EmptyState, IconButton, MedicalDisclaimer, QueryView, Screen } from '../../components';
 import { ProgramSkeleton } from '../../components/programs';
 import type { ScreenProps } from '../../navigation';
 import { buildProgramPdf, usePdfExport } from '../../pdf';
@@ -19,6 +19,7 @@ export function ProgramScreen({ route, navigation }: ScreenProps<'Program'>) {
     <Screen
       title={t('programs.title')}
       onRefresh={query.refetch}
+      footer={program && <MedicalDisclaimer />}
       actions={
         program && (
           <IconButton

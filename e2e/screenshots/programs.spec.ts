@@ -1,0 +1,124 @@
+import type { Page } from '@playwright/test';
+import { expect, pickDateTime, test } from '../support/screenshots';
+
+const pressButton = (page: Page, name: string | RegExp) => page.getByRole('button', { name }).last().click();
+const openPrograms = (page: Page) => page.getByRole('tab', { name: /Program/ }).click();
+const waitForPdf = (page: Page) =>
+  expect(page.getByRole('img', { name: 'PDF page 1', exact: true })).toBeVisible({ timeout: 30_000 });
+
+async function openRecordPrograms(page: Page) {
+  await page.getByRole('tab', { name: /Danışanlar|Clients/ }).click();
+  await page.getByRole('searchbox').fill('Deniz Yılmaz');
+  await pressButton(page, /Deniz Yılmaz.*(Son görüşme|Last visit)/);
+  await openPrograms(page);
+}
+
+async function openEditor(page: Page, name: RegExp) {
+  await openRecordPrograms(page);
+  await pressButton(page, name);
+}
+
+test('program list', async ({ page, demoClient, captureVariants }) => {
+  await captureVariants('list', demoClient, async (selectText) => {
+    await openPrograms(page);
+    await expect(page.getByText(selectText('Bugünün öğünleri', 'Today’s meals'))).toBeVisible();
+  });
+});
+
+test('program', async ({ page, demoClient, captureVariants }) => {
+  await captureVariants('program', demoClient, async () => {
+    await openPrograms(page);
+    await pressButton(page, /Akdeniz dengesi/);
+  });
+});
+
+test('client states', async ({ page, api, demoClient, openApp, capture, forceLoading, forceError }) => {
+  await openApp(page, { user: await api.signUpClient('Ece Demir'), locale: 'tr' });
+  await openPrograms(page);
+  await capture('list-empty');
+  for (const [state, forceState] of Object.entries({ loading: forceLoading, error: forceError })) {
+    await forceState(/^\/programs\/.+/);
+    await openApp(page, { user: demoClient, locale: 'tr' });
+    await openPrograms(page);
+    await pressButton(page, /Akdeniz dengesi/);
+    await capture(`program-${state}`);
+  }
+  for (const [state, forceState] of Object.entries({ loading: forceLoading, error: forceError })) {
+    await forceState(/^\/programs$/);
+    await openApp(page, { user: demoClient, locale: 'tr' });
+    await openPrograms(page);
+    await capture(`list-${state}`);
+  }
+});
+
+test('program offline and its PDF', async ({ page, demoClient, openApp, capture, forceOffline }) => {
+  await openApp(page, { user: demoClient, locale: 'tr' });
+  await openPrograms(page);
+  await expect(page.getByText('Bugünün öğünleri')).toBeVisible();
+  await forceOffline();
+  await pressButton(page, /Akdeniz dengesi/);
+  await page.getByRole('radio', { name: /^6\. gün/ }).click();
+  await capture('program-offline');
+  await pressButton(page, 'PDF olarak dışa aktar');
+  await waitForPdf(page);
+  await capture('program-pdf');
+});
+
+test('editor', async ({ page, demoDietitian, captureVariants }) => {
+  await captureVariants('editor', demoDietitian, () => openEditor(page, /Koruma dönemi/));
+});
+
+test('new program', async ({ page, demoDietitian, openApp, capture, forceError }) => {
+  await openApp(page, { user: demoDietitian, locale: 'tr' });
+  await openRecordPrograms(page);
+  await capture('record');
+  await pressButton(page, 'Yeni program');
+  await capture('editor-empty');
+  await pressButton(page, '5 öğünle başla');
+  await page
+    .getByRole('textbox', { name: 'Kahvaltı içeriği' })
+    .fill('1 haşlanmış yumurta, 30 g beyaz peynir, 1 dilim tam buğday ekmeği');
+  await pressButton(page, /^Kuşluk, 10:30/);
+  await capture('editor-meal');
+  await pressButton(page, 'Günü kopyala');
+  await page.getByRole('checkbox', { name: /^3\. gün/ }).click();
+  await page.getByRole('checkbox', { name: /^12\. gün/ }).click();
+  await capture('editor-copy');
+  await pressButton(page, '2 güne kopyala');
+  await capture('editor-copied');
+  await pressButton(page, /Başlığı ve tarihleri düzenle/);
+  await pressButton(page, /^Bitiş, /);
+  await pickDateTime(page, '2027-05-31');
+  await pressButton(page, 'Tamam');
+  await capture('editor-dates-invalid');
+  await page.getByRole('radio', { name: '7 gün' }).click();
+  await pressButton(page, 'Tamam');
+  await capture('editor-shorten');
+  await pressButton(page, 'Kısalt');
+  await forceError(/^\/programs\/.+/);
+  await pressButton(page, 'Danışana ata');
+  await capture('editor-save-failed');
+});
+
+test('editor menu', async ({ page, demoDietitian, openApp, capture, forceOffline }) => {
+  await openApp(page, { user: demoDietitian, locale: 'tr' });
+  await openEditor(page, /Akdeniz dengesi/);
+  await capture('editor-assigned');
+  await pressButton(page, 'Diğer işlemler');
+  await capture('editor-menu');
+  await pressButton(page, /Programı çoğalt/);
+  await capture('editor-duplicate');
+  await pressButton(page, 'Kapat');
+  await forceOffline();
+  await capture('editor-offline');
+});
+
+test('report PDF', async ({ page, demoDietitian, openApp, capture }) => {
+  await openApp(page, { user: demoDietitian, locale: 'tr' });
+  await page.getByRole('tab', { name: 'Finans' }).click();
+  await page.getByRole('tab', { name: 'Rapor' }).click();
+  await pressButton(page, 'Önceki ay');
+  await pressButton(page, 'PDF olarak dışa aktar');
+  await waitForPdf(page);
+  await capture('report-pdf');
+});
