@@ -61,7 +61,7 @@ test('a save that the server applied before the app was killed leaves one note',
 }) => {
   await openApp(page, { user: practice.dietitian });
   await openRecord(page, 'Notes');
-  await page.route('**/notes/*', (route) => void route.fetch(), { times: 1 });
+  await page.route('**/notes/*', (route) => route.fetch(), { times: 1 });
   await saveNote(page, 'Add note', 'First visit');
   await expect.poll(practice.getNoteBodies).toEqual(['First visit']);
 

@@ -1,6 +1,14 @@
 import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 
-import { createErrorBody, dietitian, getCurrentRoute, getRequestBodies, renderScreen, server } from '../support';
+import {
+  createErrorBody,
+  createFakeDevice,
+  dietitian,
+  getCurrentRoute,
+  getRequestBodies,
+  renderScreen,
+  server,
+} from '../support';
 import { mockRecord, record, RECORD_PATH } from '../support/records';
 
 const MEASUREMENTS_PATH = `${RECORD_PATH}/measurements`;
@@ -154,4 +162,13 @@ test('disables measurements while offline', async () => {
   await act(async () => device.setConnected(false));
 
   await waitFor(() => expect(screen.getByRole('button', { name: 'Add measurement' })).toBeDisabled());
+});
+
+test('allows a note offline for a record that is not cached', async () => {
+  const device = createFakeDevice({ isConnected: false });
+  await renderScreen('ClientRecord', { user: dietitian, device, params: { recordId: record.id } });
+
+  await pressButton('Add note');
+
+  expect(await screen.findByLabelText('Note')).toBeOnTheScreen();
 });

@@ -16,6 +16,8 @@ async function selectClient(page: Page, name = 'Deniz Yılmaz') {
 
 async function openRecord(page: Page, tabName: string, clientName?: string) {
   await selectClient(page, clientName);
+  // A click during the slide-in would scroll the page to the tab.
+  await expect(page.getByRole('button', { name: /Bilgileri düzenle|Edit details/ })).toBeInViewport({ ratio: 1 });
   await pressTab(page, tabName);
 }
 

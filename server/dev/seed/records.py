@@ -20,11 +20,11 @@ DEMO_MEASUREMENTS = [
 """Weight and waist, two weeks apart, oldest first."""
 
 DEMO_NOTES = {
-    86: "İlk görüşme. Masa başı çalışıyor, kahvaltıyı çoğunlukla atlıyor. Laktoz hassasiyeti var; yoğurt ve "
+    98: "İlk görüşme. Masa başı çalışıyor, kahvaltıyı çoğunlukla atlıyor. Laktoz hassasiyeti var; yoğurt ve "
     "kefiri tolere ediyor. Günlük su tüketimi 1 litrenin altında.",
-    58: "Tahlil sonuçlarını getirdi: D vitamini düşük, hekimi takviye başlamış. Kahvaltı düzeni oturdu.",
-    30: "Aile ziyaretinde program birkaç gün aksamış. Dışarıda yemek için porsiyon önerilerini konuştuk.",
-    2: "Akşam atıştırmaları azaldı, haftada üç gün yürüyor. Yeni programda baklagilleri artırdık.\n"
+    70: "Tahlil sonuçlarını getirdi: D vitamini düşük, hekimi takviye başlamış. Kahvaltı düzeni oturdu.",
+    42: "Aile ziyaretinde program birkaç gün aksamış. Dışarıda yemek için porsiyon önerilerini konuştuk.",
+    14: "Akşam atıştırmaları azaldı, haftada üç gün yürüyor. Yeni programda baklagilleri artırdık.\n"
     "Sonraki görüşmede uyku düzenini konuşacağız.",
 }
 """By age in days."""
@@ -53,7 +53,7 @@ def add_measurements(state: SeedState, record: ClientRecord, values: list[tuple[
     state.session.add_all(
         Measurement(
             record_id=record.id,
-            date=get_istanbul_date(state.now) - timedelta(days=2, weeks=2 * index),
+            date=get_istanbul_date(state.now) - timedelta(weeks=2 * index + 2),
             weight_kg=Decimal(weight_kg),
             waist_cm=Decimal(waist_cm),
         )

@@ -60,7 +60,7 @@ export const records: typeof turkish = {
     editTitle: 'Edit note',
     label: 'Note',
     placeholder: 'Write your observations. Only you can see your notes.',
-    storedLocally: 'Kept on this phone as you type',
+    storedLocally: 'Your draft is kept as you type',
     storageFailed: 'The draft could not be stored on your phone. Keep the app open until the note is sent.',
     edited: 'Edited',
     delete: 'Delete note',
@@ -87,6 +87,7 @@ export const records: typeof turkish = {
     emptyMessage: 'Only you can see your notes. You can write them without a connection too.',
   },
   appointments: {
+    book: 'Book',
     bookFollowUp: 'Book follow-up',
     followUpUnavailable: 'You can book a follow-up once you have confirmed a request from this client.',
     emptyTitle: 'No appointments yet',

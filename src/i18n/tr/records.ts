@@ -59,7 +59,7 @@ export const records = {
     editTitle: 'Notu düzenle',
     label: 'Not',
     placeholder: 'Gözlemlerinizi yazın. Notları yalnızca siz görürsünüz.',
-    storedLocally: 'Yazdıklarınız bu telefonda saklanır',
+    storedLocally: 'Taslağınız siz yazdıkça saklanır',
     storageFailed: 'Taslak telefonunuza yazılamadı. Not gönderilene kadar uygulamayı kapatmayın.',
     edited: 'Düzenlendi',
     delete: 'Notu sil',
@@ -86,6 +86,7 @@ export const records = {
     emptyMessage: 'Notlarınızı yalnızca siz görürsünüz. İnternet yokken de yazabilirsiniz.',
   },
   appointments: {
+    book: 'Randevu ver',
     bookFollowUp: 'Randevu ver',
     followUpUnavailable: 'Danışanın bir isteğini onayladıktan sonra ona siz de randevu verebilirsiniz.',
     emptyTitle: 'Henüz randevu yok',

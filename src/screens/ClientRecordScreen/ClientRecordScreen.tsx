@@ -4,7 +4,8 @@ import { View } from 'react-native';
 import { hasErrorCode } from '../../api';
 import { useNotes } from '../../api/notes';
 import { useRecord } from '../../api/records';
-import { QueryView, Screen, Skeleton } from '../../components';
+import { Button, QueryView, Screen, Skeleton } from '../../components';
+import { useIsOffline } from '../../hooks';
 import type { ScreenProps } from '../../navigation';
 import { layout } from '../../theme';
 import { RecordContent } from './RecordContent';
@@ -24,9 +25,10 @@ function RecordSkeleton() {
   );
 }
 
-export function ClientRecordScreen({ route }: ScreenProps<'ClientRecord'>) {
+export function ClientRecordScreen({ route, navigation }: ScreenProps<'ClientRecord'>) {
   const { recordId } = route.params;
   const { t } = useTranslation();
+  const isOffline = useIsOffline();
   const record = useRecord(recordId);
   // Loaded with the record, so that the notes are cached for offline use before their tab is opened.
   useNotes(recordId);
@@ -35,7 +37,14 @@ export function ClientRecordScreen({ route }: ScreenProps<'ClientRecord'>) {
     return <RecordContent record={record.data} />;
   }
   return (
-    <Screen title={t('records.title')}>
+    <Screen
+      title={t('records.title')}
+      footer={
+        isOffline && (
+          <Button label={t('records.notes.add')} onPress={() => navigation.navigate('NoteEditor', { recordId })} />
+        )
+      }
+    >
       <QueryView query={record} skeleton={<RecordSkeleton />}>
         {() => null}
       </QueryView>

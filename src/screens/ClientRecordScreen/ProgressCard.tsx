@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { getServerNow } from '../../api';
 import type { Measurement } from '../../api/records';
 import { Badge, Card, Chip, Text } from '../../components';
-import { layout, tones, type Tone } from '../../theme';
+import { layout } from '../../theme';
 import { formatCompactDate } from '../../utils/formatCompactDate';
 import {
   formatChange,
@@ -18,8 +18,6 @@ import {
 } from './metrics';
 import { styles } from './styles';
 import { TrendChart } from './TrendChart';
-
-const METRIC_TONES: Record<Metric, Tone> = { weightKg: 'primary', waistCm: 'info' };
 
 function getTrendIcon(change: number) {
   if (change === 0) {
@@ -73,15 +71,11 @@ export function ProgressCard({ measurements }: { measurements: Measurement[] }) 
       ) : (
         <View style={layout.stackTight}>
           <Badge
-            tone={METRIC_TONES[metric]}
+            tone="primary"
             icon={getTrendIcon(last.value - first.value)}
             label={formatChange(first, last, metric)}
           />
-          <TrendChart
-            series={series}
-            color={tones[METRIC_TONES[metric]].color}
-            summary={t('records.measurements.chartSummary', labels)}
-          />
+          <TrendChart series={series} summary={t('records.measurements.chartSummary', labels)} />
           <View aria-hidden style={layout.rowBetween}>
             <Text variant="small" color="textSecondary" style={layout.shrink}>
               {`${labels.firstDate} · ${labels.firstValue}`}

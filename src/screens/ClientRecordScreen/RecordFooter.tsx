@@ -42,7 +42,15 @@ export function RecordFooter({ record, tab, onAddMeasurement }: RecordFooterProp
   return (
     <>
       <View style={layout.columns}>
-        {hasSecondaryAction && <Button {...followUpAction} variant="secondary" style={styles.footerButton} />}
+        {hasSecondaryAction && (
+          <Button
+            {...followUpAction}
+            label={t('records.appointments.book')}
+            accessibilityLabel={followUpAction.label}
+            variant="secondary"
+            style={styles.footerButton}
+          />
+        )}
         <Button {...primaryActions[tab]} style={styles.footerButton} />
       </View>
       {tab === 'appointments' && !record.canBookFollowUp && (

@@ -44,7 +44,9 @@ export function RecordSummary({ record: { age, heightCm, bmi, goal, phone } }: {
     <>
       <View style={layout.rowTight}>
         <StatTile label={t('records.details.age')} value={age === null ? EMPTY_VALUE : String(age)} />
-        <StatTile label={t('records.details.height')} value={heightCm === null ? EMPTY_VALUE : `${heightCm} cm`} />
+        <View style={styles.wideTile}>
+          <StatTile label={t('records.details.height')} value={heightCm === null ? EMPTY_VALUE : `${heightCm} cm`} />
+        </View>
         <StatTile label={t('records.details.bmi')} value={bmi === null ? EMPTY_VALUE : formatNumber(bmi, 1)} />
       </View>
       <Card style={styles.summaryCard}>

@@ -14,11 +14,10 @@ const MAX_MARKER_COUNT = 20;
 
 interface TrendChartProps {
   series: SeriesPoint[];
-  color: string;
   summary: string;
 }
 
-export function TrendChart({ series, color, summary }: TrendChartProps) {
+export function TrendChart({ series, summary }: TrendChartProps) {
   const gradientId = useId();
   const [width, setWidth] = useState(0);
   const right = width - INSET;
@@ -31,8 +30,8 @@ export function TrendChart({ series, color, summary }: TrendChartProps) {
       <Svg width="100%" height={HEIGHT}>
         <Defs>
           <LinearGradient id={gradientId} x1="0" y1="0" x2="0" y2="1">
-            <Stop offset="0" stopColor={color} stopOpacity={0.32} />
-            <Stop offset="1" stopColor={color} stopOpacity={0} />
+            <Stop offset="0" stopColor={colors.primary} stopOpacity={0.32} />
+            <Stop offset="1" stopColor={colors.primary} stopOpacity={0} />
           </LinearGradient>
         </Defs>
         {width > 0 && (
@@ -41,15 +40,21 @@ export function TrendChart({ series, color, summary }: TrendChartProps) {
               <Line key={y} x1={INSET} x2={right} y1={y} y2={y} stroke={colors.border} strokeDasharray="3 5" />
             ))}
             <Polygon points={`${INSET},${HEIGHT} ${linePoints} ${right},${HEIGHT}`} fill={`url(#${gradientId})`} />
-            <Polyline points={linePoints} fill="none" stroke={color} strokeWidth={2.5} strokeLinejoin="round" />
+            <Polyline
+              points={linePoints}
+              fill="none"
+              stroke={colors.primary}
+              strokeWidth={2.5}
+              strokeLinejoin="round"
+            />
             {markers.map(({ x, y }, index) => (
               <Circle
                 key={index}
                 cx={x}
                 cy={y}
                 r={4}
-                fill={index === markers.length - 1 ? color : colors.surface}
-                stroke={color}
+                fill={index === markers.length - 1 ? colors.primary : colors.surface}
+                stroke={colors.primary}
                 strokeWidth={2}
               />
             ))}

@@ -6,6 +6,7 @@ const DOT_SIZE = 10;
 const RAIL_WIDTH = 2;
 
 export const styles = StyleSheet.create({
+  wideTile: { flexDirection: 'row', flexGrow: 1, flexBasis: 64 },
   summaryCard: { paddingVertical: 0, paddingHorizontal: 14 },
   summaryRow: { minHeight: sizes.touchTarget, paddingVertical: spacing.sm },
   footerButton: { flexGrow: 1, flexShrink: 1 },
@@ -24,7 +25,7 @@ export const styles = StyleSheet.create({
   },
   firstRow: { borderTopWidth: 1, borderTopLeftRadius: radius.card, borderTopRightRadius: radius.card },
   lastRow: { borderBottomLeftRadius: radius.card, borderBottomRightRadius: radius.card },
-  waist: { minWidth: 76 },
+  waist: { minWidth: 82 },
   timelineEntry: { paddingLeft: spacing.screen, paddingBottom: spacing.md },
   timelineRail: {
     position: 'absolute',

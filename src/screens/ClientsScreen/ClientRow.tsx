@@ -11,7 +11,7 @@ import { formatRelativeDateTime } from '../../utils';
 import { formatCompactDate } from '../../utils/formatCompactDate';
 import { styles } from './styles';
 
-export const ClientRow = memo(function ClientRow({ record }: { record: RecordSummary }) {
+export const ClientRow = memo(({ record }: { record: RecordSummary }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const now = getServerNow();

@@ -60,7 +60,7 @@ export function useNoteEditor(initialDraft: NoteDraft) {
     isDeleting,
     hasStorageError,
     error: hasSubmitted || draft.body.length > MAX_NOTE_LENGTH ? findError() : undefined,
-    changeBody: (body: string) => void store.saveDraft({ ...getLatestDraft(), body }),
+    changeBody: (body: string) => store.saveDraft({ ...getLatestDraft(), body }),
     saveNote,
     removeText,
   };
