@@ -12,6 +12,7 @@ test.describe('on a phone in Los Angeles', () => {
   test.use({ timezoneId: 'America/Los_Angeles' });
 
   test.beforeEach(async ({ page, api, openApp }) => {
+    await api.setClock('2027-03-01T06:00:00+03:00');
     await createPublishedDietitian(api, { workingHours: MONDAYS_AND_THURSDAYS });
     await openApp(page, { user: await api.signUpClient() });
     await openBooking(page);

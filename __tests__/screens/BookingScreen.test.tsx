@@ -1,5 +1,8 @@
 import { act, fireEvent, screen, userEvent, waitFor, within } from '@testing-library/react-native';
+import { Dimensions, ScrollView } from 'react-native';
 
+import { STRIP_INSET } from '../../src/components/SlotPicker/styles';
+import { spacing } from '../../src/theme';
 import { createErrorBody, getCurrentRoute, getRequestBodies, renderScreen, server } from '../support';
 import { createPublicDietitian, createSlots, toSlotStart } from '../support/dietitians';
 
@@ -75,6 +78,22 @@ test('the next week opens on its first free day', async () => {
   await renderBooking();
 
   await userEvent.press(screen.getByRole('button', { name: 'Next week' }));
+
+  expect(getSlotTimes()).toEqual(['16:00']);
+});
+
+test('swiping the strip opens the first free day of the next week', async () => {
+  await renderBooking();
+  const strip = screen.UNSAFE_getAllByType(ScrollView).find((scrollView) => scrollView.props.horizontal);
+  const pageWidth = Dimensions.get('window').width - 2 * (spacing.screen + STRIP_INSET);
+  fireEvent(strip, 'layout', { nativeEvent: { layout: { width: pageWidth, height: 64 } } });
+  const scrollToPage = (pageIndex) =>
+    act(async () => strip.props.onScroll({ nativeEvent: { contentOffset: { x: pageIndex * pageWidth, y: 0 } } }));
+  // The calendar holds 50 weeks on each side of the first one.
+  await scrollToPage(50);
+
+  fireEvent(strip, 'scrollBeginDrag');
+  await scrollToPage(51);
 
   expect(getSlotTimes()).toEqual(['16:00']);
 });

@@ -1,4 +1,4 @@
-import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { createErrorBody, createPage, getCurrentRoute, renderScreen, server, setServerTime } from '../support';
 import { createPublicDietitian, toSlotStart } from '../support/dietitians';
@@ -11,8 +11,9 @@ async function renderSearch(fields = {}) {
   server
     .onGet('/dietitians')
     .reply(({ params }) => [200, createResults(params.nameQuery === 'nobody' ? [] : [createPublicDietitian(fields)])]);
-  await renderScreen('Search');
+  const result = await renderScreen('Search');
   await screen.findByText('1 dietitian');
+  return result;
 }
 
 beforeEach(() => {
@@ -105,6 +106,16 @@ test('a cached slot that has passed is not offered', async () => {
   await renderSearch();
 
   expect(screen.queryByRole('button', { name: /^Book/ })).not.toBeOnTheScreen();
+});
+
+test('a new filter while offline does not show the previous results', async () => {
+  const { device } = await renderSearch();
+  await act(async () => device.setConnected(false));
+
+  await pressByRole('button', 'City');
+  await pressByRole('radio', 'Bursa');
+
+  expect(screen.queryByText('Karşıyaka, İzmir')).not.toBeOnTheScreen();
 });
 
 test('Retry loads the results after a failure', async () => {

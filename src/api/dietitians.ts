@@ -1,14 +1,17 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 
 import { api, queryRoots, useInvalidateQueries, usePagedQuery, type QueryParameters, type Schema } from '.';
+import { useIsOffline } from '../offline/connectivity';
 
 export type DietitianSearch = Omit<NonNullable<QueryParameters<'/dietitians'>>, 'cursor' | 'limit'>;
 
 export function useDietitianSearch(search: DietitianSearch) {
+  const isOffline = useIsOffline();
   return usePagedQuery({
     queryKey: [...queryRoots.dietitians, 'search', search],
     fetchPage: (cursor, signal) => api.get('/dietitians', { query: { ...search, cursor }, signal }),
-    keepsPreviousData: true,
+    // Offline, the previous filters' results would stay on screen indefinitely.
+    keepsPreviousData: !isOffline,
   });
 }
 
@@ -44,6 +47,8 @@ export function useBookAppointment() {
   return useMutation({
     mutationFn: (body: Schema<'AppointmentCreate'>) => api.post('/appointments', { body }),
     // A refusal also means that the slots or the profile on screen are out of date.
-    onSettled: () => void invalidate('appointments', 'slots', 'dietitians'),
+    onSettled() {
+      void invalidate('appointments', 'slots', 'dietitians');
+    },
   });
 }
