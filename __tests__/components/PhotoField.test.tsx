@@ -49,6 +49,7 @@ test('removes the photo', async () => {
   await renderWithProviders(<PhotoField />, { user: clientWithPhoto });
 
   await userEvent.press(screen.getByRole('button', { name: 'Remove photo' }));
+  await userEvent.press(await screen.findByRole('button', { name: 'Delete' }));
 
   expect(await screen.findByRole('button', { name: 'Add photo' })).toBeOnTheScreen();
 });

@@ -1,6 +1,7 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
 import { client, createErrorBody, dietitian, getRequestBodies, pickDateTime, renderScreen, server } from '../support';
+import { pressControl } from '../support/controls';
 
 const BLOCK = { id: 'b1', start: '2027-03-04T09:00:00+03:00', end: '2027-03-04T14:00:00+03:00', reason: 'Kongre' };
 const BLOCK_LABEL = 'Kongre, Thursday 4 March, 09:00 – 14:00';
@@ -12,8 +13,6 @@ async function renderCalendar(changes = {}) {
   await renderScreen('Calendar', { user: dietitian });
   await screen.findByRole('button', { name: BLOCK_LABEL });
 }
-
-const pressControl = async (role, name) => userEvent.press(await screen.findByRole(role, { name }));
 
 async function submitBlock() {
   await pressControl('button', 'Add block');

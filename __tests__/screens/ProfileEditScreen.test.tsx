@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import {
   createErrorBody,
@@ -10,6 +10,7 @@ import {
   requireVerification,
   server,
 } from '../support';
+import { pressControl } from '../support/controls';
 import { serveProfile } from '../support/profile';
 
 async function renderProfile(changes = {}, params?) {
@@ -20,7 +21,6 @@ async function renderProfile(changes = {}, params?) {
 }
 
 const fillField = (label, text) => act(async () => fireEvent.changeText(screen.getByLabelText(label), text));
-const pressControl = async (role, name) => userEvent.press(await screen.findByRole(role, { name }));
 
 test.each([
   ['1.250,50', 125_050],
@@ -69,6 +69,20 @@ test('clears the district when the city changes', async () => {
   await pressControl('radio', 'Ankara');
 
   expect(await screen.findByLabelText('District: missing')).toBeOnTheScreen();
+});
+
+test('lists the cities that start with the search text first', async () => {
+  await renderProfile();
+  await pressControl('button', 'City, İzmir');
+
+  await fillField('Search', 'is');
+
+  expect(screen.getAllByRole('radio').map((option) => option.props.accessibilityLabel)).toEqual([
+    'Isparta',
+    'İstanbul',
+    'Bitlis',
+    'Manisa',
+  ]);
 });
 
 test('adds the requirements of a mode to the checklist before it is saved', async () => {

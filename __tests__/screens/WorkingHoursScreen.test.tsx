@@ -1,6 +1,7 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { client, createErrorBody, dietitian, getRequestBodies, pickDateTime, renderScreen, server } from '../support';
+import { pressControl } from '../support/controls';
 
 const MONDAY = { weekday: 1, start: '09:00', end: '12:00' };
 
@@ -11,8 +12,6 @@ async function renderHours({ ranges = [MONDAY], conflictingAppointments = [], pa
   await renderScreen('WorkingHours', { user: dietitian, params });
   await screen.findByText('Your week');
 }
-
-const pressControl = async (role, name) => userEvent.press(await screen.findByRole(role, { name }));
 
 async function saveHours() {
   await pressControl('button', 'Save');

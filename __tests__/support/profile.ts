@@ -1,6 +1,8 @@
 import { server } from './server';
 
-export const completeProfile = {
+const OTHER_CITIES = ['Bitlis', 'Bolu', 'Bursa', 'Isparta', 'İstanbul', 'Kars', 'Manisa', 'Ordu', 'Rize', 'Van'];
+
+const completeProfile = {
   fullName: 'Elif Aydın',
   bio: 'Ev mutfağına uyan programlar.',
   specialties: ['diabetes'],
@@ -31,6 +33,7 @@ export function serveProfile(changes = {}) {
     cities: [
       { name: 'Ankara', districts: ['Çankaya'] },
       { name: 'İzmir', districts: ['Bornova', 'Karşıyaka'] },
+      ...OTHER_CITIES.map((name) => ({ name, districts: ['Merkez'] })),
     ],
     specialties: ['diabetes', 'pcos'],
   });

@@ -25,6 +25,9 @@ test('calendar', async ({ page, demoDietitian, captureVariants }) => {
 test('calendar sheets', async ({ page, demoDietitian, openApp, capture }) => {
   await openApp(page, { user: demoDietitian, locale: 'tr' });
   await openCalendar(page);
+  await pressButton(page, 'Takvim rehberi');
+  await capture('calendar-legend');
+  await pressButton(page, /^Kapat$/);
   await pressButton(page, /^3 Mart Çarşamba, \d+ randevu/);
   await capture('calendar-day');
   await page.getByRole('dialog').getByRole('button', { name: 'Zaman kapat' }).click();

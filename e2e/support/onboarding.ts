@@ -1,16 +1,9 @@
 import type { Page } from '@playwright/test';
-import { TEST_CODE } from './api';
+import { signUp } from './signUp';
 
 /** Goes from Welcome to the first step of a new dietitian's setup. */
 export async function signUpAsDietitian(page: Page) {
-  await page.getByRole('textbox', { name: 'Mobile number' }).fill('0544 111 22 33');
-  await page.getByRole('button', { name: 'Send code' }).click();
-  await page.getByRole('textbox', { name: 'Verification code' }).fill(TEST_CODE);
-  await page.getByRole('radio', { name: 'I am a dietitian' }).click();
-  await page.getByRole('textbox', { name: 'Full name' }).fill('İpek Işık');
-  await page.getByRole('checkbox', { name: 'I accept the terms of use' }).click();
-  await page.getByRole('checkbox', { name: 'I have read the KVKK notice' }).click();
-  await page.getByRole('button', { name: 'Create account' }).click();
+  await signUp(page, 'dietitian', 'İpek Işık');
   await page.getByRole('textbox', { name: 'Bio' }).waitFor();
 }
 

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
 
 import { layout, sizes, spacing } from '../theme';
-import { matchesQuery } from '../utils/text';
+import { foldText, matchesQuery } from '../utils/text';
 import { BottomSheet } from './BottomSheet';
 import { Icon, type IconName } from './Icon';
 import { SearchField } from './SearchField';
@@ -26,6 +26,14 @@ interface OptionSheetProps<Value> {
   onSelect(value: NoInfer<Value>): void;
   /** Also called after a selection. */
   onDismiss(): void;
+}
+
+/** Labels that start with `query` come before those that only contain it. */
+function searchOptions<Value>(options: readonly Option<Value>[], query: string): Option<Value>[] {
+  const getRank = ({ label }: Option<Value>) => (foldText(label).startsWith(foldText(query.trim())) ? 0 : 1);
+  return options
+    .filter(({ label }) => matchesQuery(label, query))
+    .sort((first, second) => getRank(first) - getRank(second));
 }
 
 /** A single choice. A long list gets a search field. */
@@ -56,7 +64,7 @@ export function OptionSheet<Value extends string | number | null>({
     >
       {isSearchable && <SearchField label={t('common.search')} value={query} onChangeText={setQuery} />}
       <FlatList
-        data={query ? options.filter((option) => matchesQuery(option.label, query)) : options}
+        data={query ? searchOptions(options, query) : options}
         keyExtractor={(option) => String(option.value)}
         keyboardShouldPersistTaps="handled"
         initialNumToRender={20}

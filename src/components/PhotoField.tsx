@@ -9,7 +9,7 @@ import { useDevice } from '../device/DeviceContext';
 import type { LocalFile } from '../device/types';
 import { useIsOffline } from '../hooks';
 import { colors, layout, radius, spacing } from '../theme';
-import { Avatar, Button, Icon, Text, Touchable } from '.';
+import { Avatar, Button, Icon, Text, Touchable, useConfirm } from '.';
 
 const AVATAR_SIZE = 96;
 const BADGE_SIZE = 34;
@@ -21,6 +21,7 @@ export function PhotoField() {
   const { updateUser } = useSession();
   const { photoPicker } = useDevice();
   const mutation = useSetPhoto();
+  const confirm = useConfirm();
   const isOffline = useIsOffline();
   const [errorMessage, setErrorMessage] = useState<string>();
 
@@ -37,6 +38,14 @@ export function PhotoField() {
     const file = await photoPicker.pickPhoto().catch(() => setErrorMessage(t('profile.photo.pickerFailed')));
     if (file) {
       await savePhoto(file);
+    }
+  }
+
+  async function removePhoto() {
+    if (
+      await confirm({ title: t('profile.photo.removeTitle'), confirmLabel: t('common.delete'), isDestructive: true })
+    ) {
+      await savePhoto(null);
     }
   }
 
@@ -69,7 +78,7 @@ export function PhotoField() {
           label={t('profile.photo.remove')}
           isDisabled={mutation.isPending}
           requiresNetwork
-          onPress={() => savePhoto(null)}
+          onPress={removePhoto}
         />
       ) : null}
     </View>

@@ -6,7 +6,12 @@ export const calendar: typeof turkish = {
   thisWeek: 'This week',
   appointmentCount_one: '{{count}} appointment',
   appointmentCount_other: '{{count}} appointments',
-  longPressHint: 'Dark areas are outside your hours. Press and hold an hour to block it.',
+  legend: {
+    title: 'Calendar guide',
+    block: { title: 'Press and hold an hour', hint: 'Block it, so that clients cannot book it.' },
+    day: { title: 'Tap a day', hint: 'See its appointments as a list.' },
+    shading: { title: 'Dark areas are outside your hours', hint: 'Striped areas are your blocks.' },
+  },
   noHours: 'No working hours yet',
   noHoursHint: 'Plan your week so that clients can book you.',
   emptyDay: 'No appointments on this day.',

@@ -27,6 +27,7 @@ export const profile: typeof turkish = {
     add: 'Add photo',
     change: 'Change photo',
     remove: 'Remove photo',
+    removeTitle: 'Delete your photo?',
     pickerFailed: 'Your photos could not be opened. Check the permissions in your phone’s settings.',
   },
   publishing: {

@@ -4,7 +4,12 @@ export const calendar = {
   thisWeek: 'Bu hafta',
   appointmentCount_one: '{{count}} randevu',
   appointmentCount_other: '{{count}} randevu',
-  longPressHint: 'Koyu alanlar mesai dışıdır. Bir saati kapatmak için üzerine basılı tutun.',
+  legend: {
+    title: 'Takvim rehberi',
+    block: { title: 'Bir saate basılı tutun', hint: 'O saati randevuya kapatın.' },
+    day: { title: 'Bir güne dokunun', hint: 'Günün randevularını liste olarak görün.' },
+    shading: { title: 'Koyu alanlar mesai dışıdır', hint: 'Çizgili alanlar kapattığınız zamanlardır.' },
+  },
   noHours: 'Çalışma saatiniz yok',
   noHoursHint: 'Danışanlar randevu alabilsin diye haftanızı planlayın.',
   emptyDay: 'Bu gün için randevu yok.',

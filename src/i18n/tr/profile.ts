@@ -25,6 +25,7 @@ export const profile = {
     add: 'Fotoğraf ekle',
     change: 'Fotoğrafı değiştir',
     remove: 'Fotoğrafı kaldır',
+    removeTitle: 'Fotoğrafınız silinsin mi?',
     pickerFailed: 'Fotoğraflarınız açılamadı. Telefonun ayarlarından izinleri kontrol edin.',
   },
   publishing: {

@@ -3,6 +3,7 @@ import { View, type ViewStyle } from 'react-native';
 
 import type { Schema } from '../../api';
 import { Icon, Text, Touchable, type IconName } from '../../components';
+import { MODE_ICONS } from '../../constants/modes';
 import { statusTones, tones, toneTextColors } from '../../theme';
 import { formatDateTime } from '../../utils';
 import { MAX_GRID_FONT_SCALE, styles } from './styles';
@@ -59,7 +60,7 @@ export function AppointmentCell({
       </Text>
       <View style={styles.cellIcons}>
         <Icon name={STATUS_ICONS[status]} size={12} color={toneTextColors[toneName]} />
-        {mode === 'online' && <Icon name="video" size={12} color="textSecondary" />}
+        {mode === 'online' && <Icon name={MODE_ICONS.online} size={12} color="textSecondary" />}
       </View>
     </Touchable>
   );

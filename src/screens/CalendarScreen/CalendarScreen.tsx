@@ -66,7 +66,15 @@ export function CalendarScreen({ navigation }: TabScreenProps<'Calendar'>) {
     >
       <View style={styles.headerRow}>
         <View style={styles.headerGutter}>
-          {weekStart !== currentWeekStart && (
+          {weekStart === currentWeekStart ? (
+            <IconButton
+              icon="information-outline"
+              color="textSecondary"
+              background="transparent"
+              label={t('calendar.legend.title')}
+              onPress={() => setSheet({ type: 'legend' })}
+            />
+          ) : (
             <IconButton
               icon="calendar-today"
               color="primary"

@@ -9,9 +9,11 @@ import type { DateInput } from '../../utils';
 import { BlockFormSheet } from './BlockFormSheet';
 import { BlockSheet } from './BlockSheet';
 import { DaySheet } from './DaySheet';
+import { LegendSheet } from './LegendSheet';
 import type { CalendarDay } from './weekLayout';
 
 export type CalendarSheet =
+  | { type: 'legend' }
   | { type: 'day'; dateKey: string }
   | { type: 'appointment'; appointmentId: string }
   | { type: 'block'; block: Block }
@@ -42,6 +44,8 @@ export function CalendarSheets({ sheet, days, onOpenSheet }: CalendarSheetsProps
   }
 
   switch (sheet.type) {
+    case 'legend':
+      return <LegendSheet onDismiss={closeSheet} />;
     case 'day': {
       const day = days.find(({ dateKey }) => dateKey === sheet.dateKey);
       return day && <DaySheet day={day} onOpenSheet={onOpenSheet} onDismiss={closeSheet} />;

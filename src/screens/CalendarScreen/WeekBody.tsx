@@ -3,11 +3,9 @@ import { ScrollView } from 'react-native';
 
 import type { useCalendarWeek } from '../../api/calendar';
 import { QueryView, useRefreshControl, useScreenContentStyle } from '../../components';
-import { layout } from '../../theme';
 import { toDateKey } from '../../utils';
 import { MINUTES_PER_HOUR } from '../../utils/timeOfDay';
 import type { OpenSheet } from './CalendarSheets';
-import { Legend } from './Legend';
 import { styles } from './styles';
 import { GridSkeleton, WeekGrid } from './WeekGrid';
 import { createGridScale, getMinuteOfDay, type CalendarDay } from './weekLayout';
@@ -47,14 +45,9 @@ export function WeekBody({ query, days, now, onSwipe, onOpenSheet }: WeekBodyPro
       indicatorStyle="white"
       contentContainerStyle={[contentStyle, styles.body]}
     >
-      <WeekSwipeArea onSwipe={onSwipe} style={layout.stack}>
+      <WeekSwipeArea onSwipe={onSwipe}>
         <QueryView query={query} skeleton={<GridSkeleton scale={scale} />}>
-          {() => (
-            <>
-              <WeekGrid days={days} scale={scale} now={now} onOpenSheet={onOpenSheet} />
-              <Legend />
-            </>
-          )}
+          {() => <WeekGrid days={days} scale={scale} now={now} onOpenSheet={onOpenSheet} />}
         </QueryView>
       </WeekSwipeArea>
     </ScrollView>

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import type { StyleProp, ViewStyle } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 
@@ -11,11 +10,10 @@ const DRAG_RATIO = 0.3;
 interface WeekSwipeAreaProps {
   /** `weekCount` is 1 for a swipe to the left, and -1 for a swipe to the right. */
   onSwipe(weekCount: number): void;
-  style?: StyleProp<ViewStyle>;
   children: ReactNode;
 }
 
-export function WeekSwipeArea({ onSwipe, style, children }: WeekSwipeAreaProps) {
+export function WeekSwipeArea({ onSwipe, children }: WeekSwipeAreaProps) {
   const offset = useSharedValue(0);
   const offsetStyle = useAnimatedStyle(() => ({ transform: [{ translateX: offset.value }] }));
 
@@ -38,7 +36,7 @@ export function WeekSwipeArea({ onSwipe, style, children }: WeekSwipeAreaProps) 
 
   return (
     <GestureDetector gesture={gesture} touchAction="pan-y">
-      <Animated.View collapsable={false} style={[style, offsetStyle]}>
+      <Animated.View collapsable={false} style={offsetStyle}>
         {children}
       </Animated.View>
     </GestureDetector>

@@ -58,5 +58,4 @@ export const styles = StyleSheet.create({
     borderRadius: radius.full,
     backgroundColor: colors.danger,
   },
-  legend: { paddingHorizontal: spacing.screen },
 });
