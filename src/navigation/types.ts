@@ -37,7 +37,7 @@ export type RootStackParamList = {
   ChangePhone: undefined;
   DeleteAccount: undefined;
 
-  DietitianProfile: { dietitianId: string };
+  DietitianProfile: { dietitianId: string; mode?: Mode };
   Booking: { dietitianId: string; start?: string; mode?: Mode };
   Reschedule: { appointmentId: string };
 

@@ -1,37 +1,18 @@
 import { subMinutes } from 'date-fns/subMinutes';
 import { useTranslation } from 'react-i18next';
 
-import { useNow } from '../../api';
-import { Button, Notice, Text } from '../../components';
-import { SlotSummary } from '../../components/SlotPicker';
-import { formatRelativeDateTime } from '../../utils';
+import { Button } from '../../components';
+import { SlotFooter } from '../../components/appointments';
 import type { BookingForm } from './useBookingForm';
-
-const CLOCK_INTERVAL_MS = 10_000;
 
 export function BookingFooter({ booking }: { booking: BookingForm }) {
   const { t } = useTranslation();
-  const now = useNow(CLOCK_INTERVAL_MS);
   const { form, start, offer, cancelNoticeMinutes, errorMessage } = booking;
-  const cancelDeadline = start && cancelNoticeMinutes !== undefined ? subMinutes(start, cancelNoticeMinutes) : null;
-
-  function describeDeadline(deadline: Date) {
-    return deadline < now
-      ? ({ caption: t('booking.cancelDeadlinePassed'), captionColor: 'warning' } as const)
-      : { caption: t('booking.cancelDeadline', { time: formatRelativeDateTime(deadline, now) }) };
-  }
+  const cancelDeadline =
+    start && cancelNoticeMinutes !== undefined ? subMinutes(start, cancelNoticeMinutes) : undefined;
 
   return (
-    <>
-      <Notice message={errorMessage} />
-      {start && (
-        <SlotSummary start={start} price={offer?.price} {...(cancelDeadline && describeDeadline(cancelDeadline))} />
-      )}
-      {!start && !errorMessage && (
-        <Text variant="bodySmall" color="textSecondary" align="center">
-          {t('booking.chooseSlot')}
-        </Text>
-      )}
+    <SlotFooter start={start} price={offer?.price} cancelDeadline={cancelDeadline} errorMessage={errorMessage}>
       <Button
         label={t('booking.submit')}
         onPress={form.submit}
@@ -40,6 +21,6 @@ export function BookingFooter({ booking }: { booking: BookingForm }) {
         isDisabled={!cancelDeadline}
         requiresNetwork
       />
-    </>
+    </SlotFooter>
   );
 }

@@ -77,7 +77,7 @@ export const DietitianCard = memo(function DietitianCardView({
         </View>
         <View style={styles.tags}>
           {specialties.slice(0, MAX_TAG_COUNT).map((specialty) => (
-            <Badge key={specialty} label={t(`specialties.${specialty}`)} style={layout.shrink} />
+            <Badge key={specialty} label={t(`specialties.${specialty}`)} />
           ))}
           {specialties.length > MAX_TAG_COUNT && <Badge label={`+${specialties.length - MAX_TAG_COUNT}`} />}
         </View>

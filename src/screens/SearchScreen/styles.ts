@@ -12,7 +12,7 @@ export const styles = StyleSheet.create({
   line: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm },
 
   facts: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 10, marginTop: 2 },
-  tags: { flexDirection: 'row', gap: 6 },
+  tags: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
   slot: {
     flex: 1,
     alignItems: 'center',
