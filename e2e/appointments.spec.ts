@@ -81,3 +81,17 @@ test('a dietitian books a follow-up from an appointment', async ({ page, api, op
   const { items } = await api.request('GET', '/appointments?period=upcoming', { user: parties.client });
   expect(items.map(({ status }) => status)).toEqual(['confirmed', 'confirmed']);
 });
+
+test.describe('on a phone in Los Angeles', () => {
+  test.use({ timezoneId: 'America/Los_Angeles' });
+
+  test('the detail shows Istanbul time and adds the local time', async ({ page, api, openApp, parties }) => {
+    await createConfirmedAppointment(api, parties);
+    await openApp(page, { user: parties.client });
+
+    await openNextAppointment(page);
+
+    await expect(page.getByText('10:00 – 11:00')).toBeVisible();
+    await expect(page.getByText('1 Mar 23:00 in your phone’s time zone')).toBeVisible();
+  });
+});

@@ -78,6 +78,7 @@ describe('for a client', () => {
     act(() => device.setConnected(false));
 
     expect(getButton('Cancel appointment')).toBeDisabled();
+    expect(screen.getByText('This needs an internet connection.')).toBeOnTheScreen();
   });
 
   test('cancelling finishes by itself after the code', async () => {

@@ -62,7 +62,9 @@ function useAppointmentMutation<Variables>(mutationFn: (variables: Variables) =>
       return refreshViews();
     },
     // A refusal usually means that the screen is out of date.
-    onError: () => void refreshViews(),
+    onError: () => {
+      void refreshViews();
+    },
   });
 }
 

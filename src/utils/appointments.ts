@@ -12,6 +12,10 @@ export function isActionAllowed({ actionWindows }: Appointment, action: Appointm
   );
 }
 
+export function isCallAvailable({ joinClosesAt }: Appointment, now: Date): boolean {
+  return joinClosesAt !== null && now < new Date(joinClosesAt);
+}
+
 export function getOtherParty(appointment: Appointment, role: Schema<'Role'>): Schema<'PersonRead'> {
   return role === 'client' ? appointment.dietitian : appointment.client;
 }

@@ -3,6 +3,7 @@ from datetime import time, timedelta
 from sqlmodel import select
 
 from dev.seed.appointment_builder import AppointmentBuilder, insert_rows
+from dev.seed.appointment_texts import BOOKING_NOTES
 from dev.seed.state import SeedState
 from kivam.core.clock import combine_in_istanbul, get_istanbul_date
 from kivam.models import AppointmentStatus as Status
@@ -66,9 +67,11 @@ def add_demo_blocks(state: SeedState, builder: AppointmentBuilder) -> None:
 def add_demo_client_appointments(state: SeedState, builders: list[AppointmentBuilder]) -> None:
     for dietitian_index, day_offset, status, mode, stars in DEMO_CLIENT_APPOINTMENTS:
         builder = builders[dietitian_index]
-        start = next(builder.iterate_free_starts(state.now + timedelta(days=day_offset)))
+        start = next(builder.iterate_free_starts(state.now + timedelta(days=day_offset, hours=day_offset % 6)))
         created_at = state.now - timedelta(hours=1) if status is Status.PENDING else None
         appointment = builder.add_appointment(state.demo_client, start, status, mode=mode, created_at=created_at)
+        if day_offset == 0:
+            appointment["note"] = BOOKING_NOTES[0]
         if stars:
             builder.add_review(appointment, stars)
 
@@ -107,9 +110,10 @@ def add_demo_practice(state: SeedState, builder: AppointmentBuilder) -> None:
 
 def add_reviewed_history(state: SeedState, builder: AppointmentBuilder, *, review_count: int) -> None:
     random = state.random
-    star_weights = [random.randint(35, 70), 22, random.randint(2, 9)]
+    star_weights = [random.randint(50, 120), 12, random.randint(1, 6)]
     start = state.now - timedelta(days=1)
-    for client in random.sample(state.clients[1:], review_count):
+    for index, client in enumerate(random.sample(state.clients[1:], review_count)):
         start = next(builder.iterate_free_starts(start - timedelta(hours=random.randint(30, 260)), step=-1))
         appointment = builder.add_appointment(client, start, Status.COMPLETED)
-        builder.add_review(appointment, random.choices([5, 4, 3], star_weights)[0])
+        # A fixed share of four-star reviews keeps the demo dietitian at the top of Search.
+        builder.add_review(appointment, 4 if index % 5 == 1 else random.choices([5, 4, 3], star_weights)[0])

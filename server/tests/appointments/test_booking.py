@@ -188,3 +188,10 @@ async def test_failed_commit_returns_500_and_notifies_nobody(client_api, dietiti
 
     assert response.status_code == 500
     assert (await factory.find_rows(Appointment), await list_notifications(factory)) == ([], [])
+
+
+@pytest.mark.parametrize("start", ["2027-03-03T07:00:00Z", "2027-03-02T08:00:00-23:00"])
+async def test_start_may_have_any_offset(client_api, dietitian, start):
+    response = await client_api.post("/appointments", json=build_booking(dietitian) | {"start": start})
+
+    assert datetime.fromisoformat(response.json()["start"]) == parse_istanbul("2027-03-03 10:00")

@@ -6,7 +6,7 @@ import { getServerNow } from '../../api';
 import type { Appointment } from '../../api/appointments';
 import { useCurrentUser } from '../../auth';
 import { layout, spacing, statusTones } from '../../theme';
-import { formatDate, formatTime } from '../../utils';
+import { formatDate, formatTime, toIstanbulDate } from '../../utils';
 import { formatAppointmentLabel, formatOtherPartyName } from '../../utils/appointments';
 import { StatusChip } from '../Badge';
 import { Card } from '../Card';
@@ -30,15 +30,18 @@ export function AppointmentRow({ appointment, onPress, isDateHidden, title, chil
   const heading = title ?? formatOtherPartyName(appointment, role);
   const mode = t(`common.mode.${appointment.mode}`);
   const time = formatTime(start);
-  const label = formatAppointmentLabel(appointment, role, getServerNow());
+  const now = getServerNow();
+  const label = formatAppointmentLabel(appointment, role, now);
+  const year = toIstanbulDate(start).getFullYear();
 
   return (
     <Card stripeTone={statusTones[status]} onPress={onPress} accessibilityLabel={label} style={layout.row}>
       <View style={[layout.center, styles.leading]}>
         <Text variant={isDateHidden ? 'bodyStrong' : 'value'}>{isDateHidden ? time : formatDate(start, 'day')}</Text>
         {!isDateHidden && (
-          <Text variant="small" color="textSecondary">
+          <Text variant="small" color="textSecondary" align="center">
             {formatDate(start, 'monthShort')}
+            {year !== toIstanbulDate(now).getFullYear() && `\n${year}`}
           </Text>
         )}
       </View>

@@ -62,7 +62,6 @@ export function CancelSheet({ appointment, onDismiss }: CancelSheetProps) {
             requiresNetwork
             onPress={form.submit}
           />
-          <Button label={t('appointments.cancel.keep')} variant="text" onPress={onDismiss} />
         </>
       }
     >

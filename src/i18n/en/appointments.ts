@@ -30,7 +30,7 @@ export const appointments: typeof turkish = {
     ownNote: 'Your note',
     clientNote: 'Client’s note',
     cancelReason: 'Reason for cancelling',
-    changeDeadline: 'You can cancel or reschedule until {{time}}',
+    changeDeadline: 'You can cancel or reschedule until\n{{time}}',
     changeDeadlinePassed: 'It is too late to cancel or reschedule. If you cannot attend, support can help.',
     contactSupport: 'Contact support',
   },
@@ -95,13 +95,12 @@ export const appointments: typeof turkish = {
     follow_up: 'Follow-up booked',
   },
   cancel: {
-    title: 'Cancel this appointment?',
+    title: 'Cancel this booking?',
     message: '{{name}} will be told. Cancelling needs a phone verification.',
     reason: 'Reason',
     optionalReason: 'Reason (optional)',
     reasonRequired: 'Write a short reason for your client.',
     submit: 'Yes, cancel it',
-    keep: 'Keep appointment',
   },
   requests: {
     title: 'Requests',

@@ -28,7 +28,7 @@ export const appointments = {
     ownNote: 'Notunuz',
     clientNote: 'Danışanın notu',
     cancelReason: 'İptal nedeni',
-    changeDeadline: 'İptal ve değişiklik için son zaman: {{time}}',
+    changeDeadline: 'İptal ve değişiklik için son zaman:\n{{time}}',
     changeDeadlinePassed: 'İptal ve değişiklik süresi doldu. Gelemeyecekseniz destek ekibimiz yardımcı olur.',
     contactSupport: 'Destekle iletişime geç',
   },
@@ -93,13 +93,12 @@ export const appointments = {
     follow_up: 'Kontrol randevusu oluşturuldu',
   },
   cancel: {
-    title: 'Randevu iptal edilsin mi?',
+    title: 'İptal edilsin mi?',
     message: '{{name}} bilgilendirilir. İptal için telefonunuzu doğrulamanız gerekir.',
     reason: 'İptal nedeni',
     optionalReason: 'İptal nedeni (isteğe bağlı)',
     reasonRequired: 'Danışanınız için kısa bir neden yazın.',
     submit: 'Evet, iptal et',
-    keep: 'Randevu kalsın',
   },
   requests: {
     title: 'Randevu istekleri',

@@ -6,8 +6,8 @@ import { useCurrentUser } from '../../auth';
 import { IconButton, ListGroup, ListRow, useSnackbar } from '../../components';
 import { MODE_ICONS } from '../../constants/modes';
 import { formatMoney } from '../../utils';
+import { isCallAvailable } from '../../utils/appointments';
 import { formatLocation } from '../../utils/dietitians';
-import { isCallAvailable } from './DetailFooter';
 
 const MAPS_SEARCH_URL = Platform.select({ ios: 'https://maps.apple.com/?q=', default: 'geo:0,0?q=' });
 

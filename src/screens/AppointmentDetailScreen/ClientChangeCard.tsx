@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { Appointment } from '../../api/appointments';
 import { Button, Card, Text } from '../../components';
+import { useIsOffline } from '../../hooks';
 import { layout } from '../../theme';
 import { formatDateTime } from '../../utils';
 import { isActionAllowed } from '../../utils/appointments';
@@ -18,12 +19,16 @@ interface ClientChangeCardProps {
 export function ClientChangeCard({ appointment, now, onCancel }: ClientChangeCardProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isOffline = useIsOffline();
   const { id: appointmentId, end, cancelDeadline, actionWindows } = appointment;
 
   if (!actionWindows.some(({ action }) => action === 'cancel') || new Date(end) <= now) {
     return null;
   }
   const canCancel = isActionAllowed(appointment, 'cancel', now);
+  const openWindowCaption = isOffline
+    ? t('common.offline.actionDisabled')
+    : t('appointments.detail.changeDeadline', { time: formatDateTime(cancelDeadline) });
 
   return (
     <Card style={layout.stackTight}>
@@ -46,9 +51,7 @@ export function ClientChangeCard({ appointment, now, onCancel }: ClientChangeCar
         onPress={onCancel}
       />
       <Text variant="caption" color="textSecondary" align="center">
-        {canCancel
-          ? t('appointments.detail.changeDeadline', { time: formatDateTime(cancelDeadline) })
-          : t('appointments.detail.changeDeadlinePassed')}
+        {canCancel ? openWindowCaption : t('appointments.detail.changeDeadlinePassed')}
       </Text>
       {!canCancel && (
         <Button

@@ -6,15 +6,11 @@ import type { Appointment } from '../../api/appointments';
 import { Button } from '../../components';
 import { listStatusActions, StatusButtons } from '../../components/appointments';
 import { JoinCallButton } from '../../components/JoinCallButton';
-import { isActionAllowed } from '../../utils/appointments';
+import { isActionAllowed, isCallAvailable } from '../../utils/appointments';
 
 type FooterAction = 'join' | 'status' | 'rate' | 'bookAgain';
 
 const MAX_FOOTER_ACTION_COUNT = 2;
-
-export function isCallAvailable({ joinClosesAt }: Appointment, now: Date): boolean {
-  return joinClosesAt !== null && now < new Date(joinClosesAt);
-}
 
 /** What the viewer can do next, most urgent first. */
 export function listFooterActions(appointment: Appointment, now: Date): FooterAction[] {

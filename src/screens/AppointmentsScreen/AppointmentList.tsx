@@ -25,6 +25,7 @@ export function AppointmentList({ period }: { period: Schema<'AppointmentPeriod'
 
   const hasAppointments = Object.values(queries).some(({ data }) => data?.items.length);
   const emptyTitleKey = period === 'upcoming' ? 'emptyUpcoming' : 'emptyPast';
+  const latestReviewable = query.data?.items.find((item) => isActionAllowed(item, 'review', now));
 
   function renderAppointment(appointment: Appointment, index: number) {
     const openDetail = () => navigation.navigate('AppointmentDetail', { appointmentId: appointment.id });
@@ -34,7 +35,7 @@ export function AppointmentList({ period }: { period: Schema<'AppointmentPeriod'
     return (
       <AppointmentRow appointment={appointment} onPress={openDetail}>
         {appointment.status === 'pending' && <AppointmentProgress appointment={appointment} now={now} />}
-        {appointment.review === null && isActionAllowed(appointment, 'review', now) && (
+        {appointment === latestReviewable && appointment.review === null && (
           <View style={layout.rowTight}>
             <Icon name="star-outline" size={16} color="warning" />
             <Text variant="caption" color="warning" style={layout.fill}>
