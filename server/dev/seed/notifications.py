@@ -85,7 +85,7 @@ async def build_appointment_notifications(state: SeedState, user: User) -> list[
 
 async def build_other_notifications(state: SeedState, user: User) -> list[Notification]:
     programs = await state.session.exec(
-        select(Program.id, Program.start_date).where(
+        select(Program.id, col(Program.start_date)).where(
             Program.client_id == user.id, Program.status == ProgramStatus.ASSIGNED
         )
     )

@@ -41,5 +41,5 @@ def defer_encrypted_columns(*models: type) -> list[ORMOption]:
         defer(attribute.class_attribute)
         for model in models
         for attribute in class_mapper(model).column_attrs.values()
-        if isinstance(attribute.expression.type, EncryptedText)
+        if isinstance(attribute.class_attribute.type, EncryptedText)
     ]

@@ -10,7 +10,7 @@ from kivam.core.schemas import ApiModel
 
 CHANNEL = "kivam_events"
 
-Resource = Literal["appointment", "notification", "program", "ticket", "profile"]
+Resource = Literal["appointment", "notification", "program", "ticket"]
 
 
 class WorkQueue(StrEnum):
