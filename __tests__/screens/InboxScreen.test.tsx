@@ -26,7 +26,12 @@ async function renderWithPermission(permission) {
   return renderScreen('Inbox', { device });
 }
 
-beforeEach(() => server.onPost('/notifications/read').reply(204));
+beforeEach(() => {
+  jest.useFakeTimers();
+  server.onPost('/notifications/read').reply(204);
+});
+
+afterEach(() => jest.useRealTimers());
 
 test('has one heading for each day', async () => {
   setInbox([

@@ -104,7 +104,7 @@ test.describe('states', () => {
   });
 
   test('join button before the window', async ({ page, api, capture }) => {
-    await api.setClock('2027-03-02T09:42:00+03:00');
+    await api.setClock('2027-03-02T09:46:00+03:00');
     await page.reload();
     await expect(page.getByText(/sonra katılabilirsiniz/)).toBeVisible();
     await capture('join-countdown');

@@ -4,7 +4,7 @@ export const PING_INTERVAL_MS = 25_000;
 export const RESPONSE_TIMEOUT_MS = 10_000;
 const UNAUTHENTICATED_CLOSE_CODE = 4401;
 
-export type Resource = 'appointment' | 'notification' | 'program' | 'ticket' | 'profile';
+export type Resource = 'appointment' | 'notification' | 'program' | 'ticket';
 
 type ServerMessage = { type: 'ready' | 'pong' } | { type: 'resource_changed'; resource: Resource };
 

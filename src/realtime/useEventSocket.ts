@@ -11,7 +11,6 @@ const AFFECTED_ROOTS: Record<Resource, QueryRoot[]> = {
   notification: ['notifications'],
   program: ['programs'],
   ticket: ['tickets'],
-  profile: ['profile'],
 };
 
 function refetchRoots(queryClient: QueryClient, roots: QueryRoot[] = []): void {
@@ -41,7 +40,7 @@ export function useEventSocket(): void {
       onReady: () => refetchRoots(queryClient, Object.values(AFFECTED_ROOTS).flat()),
       onChange: (resource) => refetchRoots(queryClient, AFFECTED_ROOTS[resource]),
       // The 401 of any request ends the session.
-      onUnauthenticated: () => void api.get('/users/me').catch(() => undefined),
+      onUnauthenticated: () => api.get('/users/me').catch(() => undefined),
     });
     const unsubscribeFromFocus = focusManager.subscribe((isFocused) => {
       if (isFocused) {
