@@ -43,12 +43,16 @@ async def acknowledged_ids(bookings, settings, clock):
         if len(ids) >= ACKNOWLEDGED_BEFORE_KILL_COUNT:
             is_kill_due.set()
 
-    async with httpx.AsyncClient(timeout=60, trust_env=False) as burst_api, asyncio.TaskGroup() as tasks:
-        async with run_server_process(settings, clock.now) as server_api:
-            burst_api.base_url = server_api.base_url
-            for booking in bookings:
-                tasks.create_task(send_booking(booking))
-            await asyncio.wait_for(is_kill_due.wait(), 60)
+    # The contexts exit in reverse: the process is killed, then the requests in flight end.
+    async with (
+        httpx.AsyncClient(timeout=60, trust_env=False) as burst_api,
+        asyncio.TaskGroup() as tasks,
+        run_server_process(settings, clock.now) as server_api,
+    ):
+        burst_api.base_url = server_api.base_url
+        for booking in bookings:
+            tasks.create_task(send_booking(booking))
+        await asyncio.wait_for(is_kill_due.wait(), 60)
     return ids
 
 
