@@ -6,6 +6,7 @@ from sqlmodel import col, func, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from kivam.core.pagination import Keyset, Page
+from kivam.core.schemas import Timestamp
 from kivam.models import Appointment, Locale, Notification, Program, User
 from kivam.notifications.messages import render_notification
 from kivam.notifications.schemas import (
@@ -32,7 +33,7 @@ IS_OWN = col(Notification.user_id) == bindparam("user_id")
 IS_UNREAD = col(Notification.read_at).is_(None)
 INBOX_STATEMENT = NOTIFICATION_STATEMENT.where(IS_OWN)
 INBOX_ORDER = Keyset(
-    col(Notification.created_at), col(Notification.id), key_type=tuple[datetime, UUID], is_descending=True
+    col(Notification.created_at), col(Notification.id), key_type=tuple[Timestamp, UUID], is_descending=True
 )
 UNREAD_COUNT_STATEMENT = select(func.count()).where(IS_OWN, IS_UNREAD)
 UNDELIVERED_STATEMENT = (

@@ -1,4 +1,6 @@
+from base64 import urlsafe_b64encode
 from unittest.mock import ANY
+from uuid import uuid4
 
 import pytest
 
@@ -128,3 +130,11 @@ def test_deleted_user_is_named_as_such():
     )
 
     assert text.body == "Deleted user cancelled the appointment on 1 March at 07:00."
+
+
+async def test_cursor_with_an_out_of_range_time_returns_422(client_api):
+    cursor = urlsafe_b64encode(f'["9999-12-31T23:59:59-23:00","{uuid4()}"]'.encode()).decode()
+
+    response = await client_api.get("/notifications", params={"cursor": cursor})
+
+    assert (response.status_code, response.json()["fields"]) == (422, {"cursor": "cursor_invalid"})
