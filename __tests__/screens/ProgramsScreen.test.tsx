@@ -56,7 +56,10 @@ describe('Programs', () => {
   test('opens a program offline after a restart, although only the list was opened', async () => {
     servePrograms([upcomingProgram]);
     const { device } = await renderScreen('Programs');
-    await waitFor(() => expect([...device.storedItems.values()].join()).toContain('"detail","program-2"'));
+    // The cache is written at most once a second.
+    await waitFor(() => expect([...device.storedItems.values()].join()).toContain('"detail","program-2"'), {
+      timeout: 10_000,
+    });
     screen.unmount();
     device.setConnected(false);
     await renderScreen('Programs', { device });
