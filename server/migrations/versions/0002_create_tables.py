@@ -124,6 +124,13 @@ def upgrade() -> None:
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("dietitian_id", sa.Uuid(), nullable=False),
         sa.Column("client_id", sa.Uuid(), nullable=False),
+        sa.Column("client_name", sa.String(collation="tr-x-icu"), nullable=False),
+        sa.Column(
+            "client_search_name",
+            sa.String(),
+            sa.Computed("fold_search_text(client_name)", persisted=True),
+            nullable=True,
+        ),
         sa.Column("has_confirmed_booking", sa.Boolean(), nullable=False),
         sa.Column("birth_year", sa.Integer(), nullable=True),
         sa.Column("height_cm", sa.Integer(), nullable=True),
@@ -134,6 +141,13 @@ def upgrade() -> None:
         sa.UniqueConstraint("dietitian_id", "client_id", name=op.f("uq_client_records_dietitian_id_client_id")),
     )
     op.create_index(op.f("ix_client_records_client_id"), "client_records", ["client_id"], unique=False)
+    op.create_index(
+        op.f("ix_client_records_dietitian_id_client_name_id"),
+        "client_records",
+        ["dietitian_id", "client_name", "id"],
+        unique=False,
+        postgresql_include=["client_id", "client_search_name"],
+    )
     op.create_table(
         "dietitian_profiles",
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -700,6 +714,11 @@ def downgrade() -> None:
     )
     op.drop_index(op.f("ix_dietitian_profiles_city"), table_name="dietitian_profiles")
     op.drop_table("dietitian_profiles")
+    op.drop_index(
+        op.f("ix_client_records_dietitian_id_client_name_id"),
+        table_name="client_records",
+        postgresql_include=["client_id", "client_search_name"],
+    )
     op.drop_index(op.f("ix_client_records_client_id"), table_name="client_records")
     op.drop_table("client_records")
     op.drop_index(
