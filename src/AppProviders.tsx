@@ -20,8 +20,12 @@ import { QueryCacheProvider } from './offline/QueryCacheProvider';
 import { colors, navigationTheme, paperTheme } from './theme';
 
 const ONBOARDING_STATE: InitialState = {
-  index: 1,
-  routes: [{ name: 'Tabs' }, { name: 'ProfileEdit', params: { isOnboarding: true } }],
+  routes: [
+    {
+      name: 'DashboardTab',
+      state: { index: 1, routes: [{ name: 'Dashboard' }, { name: 'ProfileEdit', params: { isOnboarding: true } }] },
+    },
+  ],
 };
 
 export interface AppProps {

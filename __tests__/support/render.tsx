@@ -7,8 +7,9 @@ import App from '../../App';
 import { AppProviders } from '../../src/AppProviders';
 import type { User } from '../../src/auth';
 import { writeSession } from '../../src/auth/sessionStorage';
-import { navigationRef, type RootStackParamList, type TabParamList } from '../../src/navigation';
+import { navigationRef, type StackParamList } from '../../src/navigation';
 import { RootNavigator } from '../../src/navigation/RootNavigator';
+import { TABS } from '../../src/navigation/tabs';
 import { createFakeDevice, type FakeDevice } from './fakeDevice';
 import { server } from './server';
 import { client } from './users';
@@ -24,7 +25,6 @@ jest.mock('react-native-reanimated', () => ({
 }));
 
 const API_URL = 'https://api.test';
-const TAB_NAMES = ['Search', 'Appointments', 'Programs', 'Dashboard', 'Calendar', 'Clients', 'Finance', 'Account'];
 
 // Cache expiry timers run for days, and would keep Jest's process alive.
 timeoutManager.setTimeoutProvider({
@@ -61,15 +61,16 @@ export function renderApp(options: RenderOptions = {}) {
 
 /** One screen in the real navigator, without background synchronization. A detail screen opens above Account. */
 export function renderScreen(
-  name: keyof RootStackParamList | keyof TabParamList,
+  name: keyof StackParamList,
   { params, ...options }: RenderOptions & { params?: object } = {},
 ) {
-  const createTabsRoute = (route: object) => ({ name: 'Tabs', state: { routes: [route] } });
-  const firstRoute = options.user === null ? { name: 'Welcome' } : createTabsRoute({ name: 'Account' });
-  const routes = TAB_NAMES.includes(name) ? [createTabsRoute({ name, params })] : [firstRoute, { name, params }];
+  const isSignedOut = options.user === null;
+  const routes = name in TABS ? [{ name }] : [{ name: isSignedOut ? 'Welcome' : 'Account' }, { name, params }];
+  const stackState = { index: routes.length - 1, routes };
+  const state = isSignedOut ? stackState : { routes: [{ name: `${routes[0].name}Tab`, state: stackState }] };
   return renderWithSession(
     (props) => (
-      <AppProviders {...props} initialNavigationState={{ index: routes.length - 1, routes }}>
+      <AppProviders {...props} initialNavigationState={state}>
         <RootNavigator />
       </AppProviders>
     ),

@@ -13,7 +13,7 @@
         margin: 0;
       }
       body {
-        overflow: hidden;
+        overflow: clip;
         background: #121212;
         color: #fff;
         color-scheme: dark;
@@ -44,7 +44,7 @@
         flex-direction: column;
         width: 390px;
         height: min(844px, 100vh - 32px);
-        overflow: hidden;
+        overflow: clip;
         border: 1px solid #333;
         border-radius: 44px;
         background: #121212;

@@ -1,12 +1,14 @@
-import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { useContext } from 'react';
+import { createContext, useContext } from 'react';
 import { Platform } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { sizes, spacing } from '../theme';
 
+/** True in the first screen of a tab's stack, which is the only one that shows the tab bar. */
+export const IsTabScreenContext = createContext(false);
+
 export function useIsTabScreen(): boolean {
-  return useContext(BottomTabBarHeightContext) !== undefined;
+  return useContext(IsTabScreenContext);
 }
 
 /** The distance from the window's bottom edge to the floating tab bar. */

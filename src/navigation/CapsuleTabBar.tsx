@@ -1,30 +1,21 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
-import Animated, { useAnimatedStyle, withSpring } from 'react-native-reanimated';
+import Animated, { useAnimatedStyle, withSpring, withTiming } from 'react-native-reanimated';
 
-import { Icon, Text, Touchable, type IconName } from '../components';
+import { Icon, Text, Touchable } from '../components';
 import { useDevice } from '../device/DeviceContext';
 import { useTabBarOffset } from '../hooks/useBottomInset';
 import { useIsNarrowWindow } from '../hooks/useIsNarrowWindow';
 import { colors, layout, radius, sizes, spacing } from '../theme';
-import type { TabParamList } from './types';
-
-const TAB_ICONS: Record<keyof TabParamList, IconName> = {
-  Search: 'magnify',
-  Appointments: 'calendar-check',
-  Programs: 'food-apple',
-  Dashboard: 'view-dashboard',
-  Calendar: 'calendar-week',
-  Clients: 'account-group',
-  Finance: 'wallet',
-  Account: 'account-circle',
-};
+import { TABS } from './tabs';
+import type { TabName } from './types';
 
 const BAR_PADDING = 6;
+const SLIDE_DURATION_MS = 200;
 const INDICATOR_SPRING = { duration: 280, dampingRatio: 0.85 };
 
-export function CapsuleTabBar({ state, navigation }: BottomTabBarProps) {
+export function CapsuleTabBar({ state, navigation, tabNames }: BottomTabBarProps & { tabNames: TabName[] }) {
   const { t } = useTranslation();
   const { BlurView } = useDevice();
   const bottom = useTabBarOffset();
@@ -37,33 +28,41 @@ export function CapsuleTabBar({ state, navigation }: BottomTabBarProps) {
     transform: [{ translateX: withSpring(indicatorOffset, INDICATOR_SPRING) }],
   }));
 
-  function selectTab(route: (typeof state.routes)[number], isSelected: boolean) {
-    const event = navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
-    if (!isSelected && !event.defaultPrevented) {
-      navigation.navigate(route.name, route.params);
-    }
+  const isDetailOpen = (state.routes[state.index]?.state?.index ?? 0) > 0;
+  const barOffset = isDetailOpen ? bottom + sizes.tabBar : 0;
+  const barStyle = useAnimatedStyle(() => ({
+    transform: [{ translateY: withTiming(barOffset, { duration: SLIDE_DURATION_MS }) }],
+  }));
+
+  function selectTab(name: TabName, index: number) {
+    // A list on the selected tab listens for this event, and scrolls to its top.
+    navigation.emit({ type: 'tabPress', target: state.routes[index]?.key, canPreventDefault: true });
+    navigation.navigate(`${name}Tab`);
   }
 
   return (
-    <View role="tablist" style={[styles.bar, { bottom, width: barWidth }]}>
+    <Animated.View
+      role="tablist"
+      aria-hidden={isDetailOpen}
+      style={[styles.bar, { bottom, width: barWidth }, barStyle]}
+    >
       {Platform.OS === 'ios' && <BlurView style={StyleSheet.absoluteFill} />}
       <View style={[StyleSheet.absoluteFill, styles.tint]} />
       <Animated.View style={[styles.indicator, { width: tabWidth }, indicatorStyle]} />
-      {state.routes.map((route, index) => {
-        const name = route.name as keyof TabParamList;
+      {tabNames.map((name, index) => {
         const label = t(`common.tabs.${name}`);
         const isSelected = index === state.index;
         const color = isSelected ? 'primary' : 'textBody';
         return (
           <Touchable
-            key={route.key}
+            key={name}
             role="tab"
             aria-label={label}
             aria-selected={isSelected}
-            onPress={() => selectTab(route, isSelected)}
+            onPress={() => selectTab(name, index)}
             style={[layout.center, styles.tab, { width: tabWidth }]}
           >
-            <Icon name={TAB_ICONS[name]} size={24} color={color} />
+            <Icon name={TABS[name].icon} size={24} color={color} />
             <Text
               variant="badge"
               color={color}
@@ -76,7 +75,7 @@ export function CapsuleTabBar({ state, navigation }: BottomTabBarProps) {
           </Touchable>
         );
       })}
-    </View>
+    </Animated.View>
   );
 }
 

@@ -2,31 +2,22 @@ import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigat
 
 import { useCurrentUser } from '../auth';
 import { CapsuleTabBar } from './CapsuleTabBar';
+import { TAB_NAMES_BY_ROLE } from './tabs';
+import { TabStack } from './TabStack';
 import type { TabParamList } from './types';
 
 const Tab = createBottomTabNavigator<TabParamList>();
 
-const renderTabBar = (props: BottomTabBarProps) => <CapsuleTabBar {...props} />;
-
 export function TabNavigator() {
-  const { role } = useCurrentUser();
+  const tabNames = TAB_NAMES_BY_ROLE[useCurrentUser().role];
+  const renderTabBar = (props: BottomTabBarProps) => <CapsuleTabBar {...props} tabNames={tabNames} />;
   return (
     <Tab.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
-      {role === 'client' ? (
-        <Tab.Group>
-          <Tab.Screen name="Search" getComponent={() => require('../screens/SearchScreen').default} />
-          <Tab.Screen name="Appointments" getComponent={() => require('../screens/AppointmentsScreen').default} />
-          <Tab.Screen name="Programs" getComponent={() => require('../screens/ProgramsScreen').default} />
-        </Tab.Group>
-      ) : (
-        <Tab.Group>
-          <Tab.Screen name="Dashboard" getComponent={() => require('../screens/DashboardScreen').default} />
-          <Tab.Screen name="Calendar" getComponent={() => require('../screens/CalendarScreen').default} />
-          <Tab.Screen name="Clients" getComponent={() => require('../screens/ClientsScreen').default} />
-          <Tab.Screen name="Finance" getComponent={() => require('../screens/FinanceScreen').default} />
-        </Tab.Group>
-      )}
-      <Tab.Screen name="Account" getComponent={() => require('../screens/AccountScreen').default} />
+      {tabNames.map((name) => (
+        <Tab.Screen key={name} name={`${name}Tab`}>
+          {() => <TabStack name={name} />}
+        </Tab.Screen>
+      ))}
     </Tab.Navigator>
   );
 }

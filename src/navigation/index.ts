@@ -1,2 +1,3 @@
 export { navigationRef } from './navigationRef';
-export type { RootStackParamList, ScreenProps, TabParamList, TabScreenProps } from './types';
+export type { ScreenProps, StackParamList } from './types';
+export { useOpenTab } from './useOpenTab';

@@ -1,5 +1,3 @@
-import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
-import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
 import type { StackScreenProps } from '@react-navigation/stack';
 
 import type { LocalFile } from '../device/types';
@@ -7,24 +5,18 @@ import type { LocalFile } from '../device/types';
 type Mode = 'online' | 'in_person';
 type OnboardingParams = { isOnboarding?: boolean } | undefined;
 
-export type TabParamList = {
-  Search: undefined;
-  Appointments: undefined;
-  Programs: undefined;
-  Dashboard: undefined;
-  Calendar: undefined;
-  Clients: undefined;
-  Finance: undefined;
-  Account: undefined;
-};
+export type TabName =
+  'Search' | 'Appointments' | 'Programs' | 'Dashboard' | 'Calendar' | 'Clients' | 'Finance' | 'Account';
 
-export type RootStackParamList = {
+/** Each tab holds a stack, whose first screen has the tab's name. */
+export type TabParamList = Record<`${TabName}Tab`, undefined>;
+
+export type StackParamList = Record<TabName, undefined> & {
   Welcome: undefined;
   Code: { phone: string; resendAt: number };
   SignUp: { signUpToken: string };
   LegalDocument: { document: 'terms' | 'privacy_notice' | 'disclaimer' };
 
-  Tabs: NavigatorScreenParams<TabParamList> | undefined;
   AppointmentDetail: { appointmentId: string; justBooked?: boolean };
   VideoRoom: { appointmentId: string };
   Inbox: undefined;
@@ -52,15 +44,10 @@ export type RootStackParamList = {
   ProgramEditor: { recordId: string; programId?: string; sourceProgramId?: string };
 };
 
-export type ScreenProps<Name extends keyof RootStackParamList> = StackScreenProps<RootStackParamList, Name>;
-
-export type TabScreenProps<Name extends keyof TabParamList> = CompositeScreenProps<
-  BottomTabScreenProps<TabParamList, Name>,
-  StackScreenProps<RootStackParamList>
->;
+export type ScreenProps<Name extends keyof StackParamList> = StackScreenProps<StackParamList, Name>;
 
 declare global {
   namespace ReactNavigation {
-    interface RootParamList extends RootStackParamList {}
+    interface RootParamList extends StackParamList, TabParamList {}
   }
 }

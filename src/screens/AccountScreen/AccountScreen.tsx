@@ -2,14 +2,14 @@ import { useTranslation } from 'react-i18next';
 
 import { useCurrentUser } from '../../auth';
 import { ListGroup, ListRow, Screen, SectionHeader } from '../../components';
-import type { TabScreenProps } from '../../navigation';
+import type { ScreenProps } from '../../navigation';
 import { ExportRow } from './ExportRow';
 import { IdentityCard } from './IdentityCard';
 import { LanguageRow } from './LanguageRow';
 import { PracticeRows } from './PracticeRows';
 import { useConfirmedSignOut } from './useConfirmedSignOut';
 
-export function AccountScreen({ navigation }: TabScreenProps<'Account'>) {
+export function AccountScreen({ navigation }: ScreenProps<'Account'>) {
   const { t } = useTranslation();
   const user = useCurrentUser();
   const signOut = useConfirmedSignOut();

@@ -7,7 +7,7 @@ import { useAppointments, type Appointment } from '../../api/appointments';
 import { EmptyState, Icon, PagedList, Text } from '../../components';
 import { AppointmentProgress, AppointmentRow } from '../../components/appointments';
 import { useRefetchOnFocus } from '../../hooks';
-import type { TabScreenProps } from '../../navigation';
+import { useOpenTab } from '../../navigation';
 import { layout } from '../../theme';
 import { isActionAllowed } from '../../utils/appointments';
 import { NextAppointmentCard } from './NextAppointmentCard';
@@ -16,7 +16,8 @@ const CLOCK_INTERVAL_MS = 10_000;
 
 export function AppointmentList({ period }: { period: Schema<'AppointmentPeriod'> }) {
   const { t } = useTranslation();
-  const navigation = useNavigation<TabScreenProps<'Appointments'>['navigation']>();
+  const navigation = useNavigation();
+  const openTab = useOpenTab();
   const now = useNow(CLOCK_INTERVAL_MS);
   // Both lists load at once: switching is instant, and the empty text depends on the other list.
   const queries = { upcoming: useAppointments({ period: 'upcoming' }), past: useAppointments({ period: 'past' }) };
@@ -57,7 +58,7 @@ export function AppointmentList({ period }: { period: Schema<'AppointmentPeriod'
           icon="calendar-blank-outline"
           title={t(`appointments.list.${hasAppointments ? emptyTitleKey : 'empty'}`)}
           message={t(period === 'past' ? 'appointments.list.emptyPastMessage' : 'appointments.list.emptyMessage')}
-          action={{ label: t('appointments.list.findDietitian'), onPress: () => navigation.navigate('Search') }}
+          action={{ label: t('appointments.list.findDietitian'), onPress: () => openTab('Search') }}
         />
       }
     />

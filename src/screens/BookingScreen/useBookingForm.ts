@@ -6,7 +6,7 @@ import { z } from 'zod';
 import { hasErrorCode, type Schema } from '../../api';
 import { useBookAppointment, useDietitian, useSlots } from '../../api/dietitians';
 import { useForm, useUnsavedChangesGuard } from '../../hooks';
-import type { RootStackParamList } from '../../navigation';
+import type { StackParamList } from '../../navigation';
 import { selectOfferedMode } from '../../utils/dietitians';
 
 export const MAX_NOTE_LENGTH = 500;
@@ -14,7 +14,7 @@ export const MAX_NOTE_LENGTH = 500;
 export type BookingForm = ReturnType<typeof useBookingForm>;
 
 export function useBookingForm(
-  { dietitianId, start: initialStart, mode: initialMode }: RootStackParamList['Booking'],
+  { dietitianId, start: initialStart, mode: initialMode }: StackParamList['Booking'],
   onBooked: (appointment: Schema<'AppointmentRead'>) => void,
 ) {
   const { t } = useTranslation();

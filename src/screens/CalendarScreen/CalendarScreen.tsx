@@ -6,7 +6,7 @@ import { useNow } from '../../api';
 import { useCalendarWeek } from '../../api/calendar';
 import { Fab, IconButton, ListGroup, ListRow, Screen } from '../../components';
 import { useRefetchOnFocus } from '../../hooks';
-import type { TabScreenProps } from '../../navigation';
+import type { ScreenProps } from '../../navigation';
 import { formatDateRange, shiftDateKey, toDateKey } from '../../utils';
 import { getDefaultBlockStart } from './blockValues';
 import { CalendarSheets, type CalendarSheet } from './CalendarSheets';
@@ -18,7 +18,7 @@ import { WeekSwipeArea } from './WeekSwipeArea';
 
 const EMPTY_WEEK = { appointments: [], blocks: [], workingRanges: [] };
 
-export function CalendarScreen({ navigation }: TabScreenProps<'Calendar'>) {
+export function CalendarScreen({ navigation }: ScreenProps<'Calendar'>) {
   const { t } = useTranslation();
   const now = useNow();
   const currentWeekStart = getWeekStart(now);

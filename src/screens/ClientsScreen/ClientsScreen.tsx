@@ -5,7 +5,7 @@ import type { ListRenderItemInfo } from 'react-native';
 import type { RecordSummary } from '../../api/records';
 import { EmptyState, PagedList, Screen, SearchField, SkeletonRows } from '../../components';
 import { useDebouncedValue, useRefetchOnFocus } from '../../hooks';
-import type { TabScreenProps } from '../../navigation';
+import type { ScreenProps } from '../../navigation';
 import { ClientRow } from './ClientRow';
 import { styles } from './styles';
 import { UnsentNotes } from './UnsentNotes';
@@ -13,7 +13,7 @@ import { useClientSearch } from './useClientSearch';
 
 const renderClient = ({ item }: ListRenderItemInfo<RecordSummary>) => <ClientRow record={item} />;
 
-export function ClientsScreen({ navigation }: TabScreenProps<'Clients'>) {
+export function ClientsScreen({ navigation }: ScreenProps<'Clients'>) {
   const { t } = useTranslation();
   const [searchText, setSearchText] = useState('');
   const nameQuery = useDebouncedValue(searchText.trim());

@@ -7,7 +7,7 @@ import { useDashboard } from '../../api/dashboard';
 import { QueryView, Screen, Skeleton, SkeletonRows, StatTile } from '../../components';
 import { AppointmentActionsSheet } from '../../components/appointments';
 import { useRefetchOnFocus } from '../../hooks';
-import type { TabScreenProps } from '../../navigation';
+import { useOpenTab, type ScreenProps } from '../../navigation';
 import { layout } from '../../theme';
 import { formatDate, formatMoney } from '../../utils';
 import { AwaitingOutcomeSection } from './AwaitingOutcomeSection';
@@ -26,7 +26,8 @@ function DashboardSkeleton() {
   );
 }
 
-export function DashboardScreen({ navigation }: TabScreenProps<'Dashboard'>) {
+export function DashboardScreen({ navigation }: ScreenProps<'Dashboard'>) {
+  const openTab = useOpenTab();
   const { t } = useTranslation();
   const now = useNow(10_000);
   const query = useDashboard();
@@ -53,14 +54,10 @@ export function DashboardScreen({ navigation }: TabScreenProps<'Dashboard'>) {
                 tone="primary"
                 label={t('dashboard.monthIncome', { month: formatDate(now, 'month') })}
                 value={formatMoney(monthIncome)}
-                onPress={() => navigation.navigate('Finance')}
+                onPress={() => openTab('Finance')}
               />
             </View>
-            <TodaySection
-              appointments={today}
-              onSelect={setSelectedId}
-              onOpenCalendar={() => navigation.navigate('Calendar')}
-            />
+            <TodaySection appointments={today} onSelect={setSelectedId} onOpenCalendar={() => openTab('Calendar')} />
             <AwaitingOutcomeSection
               appointments={awaitingOutcome}
               totalCount={awaitingOutcomeCount}

@@ -4,7 +4,7 @@ import { useNow } from '../../api';
 import { useMarkNotificationsRead, useNotifications, useNotificationStatus } from '../../api/notifications';
 import { useCurrentUser } from '../../auth';
 import { EmptyState, IconButton, PagedList, Screen, Text, useSnackbar } from '../../components';
-import type { ScreenProps } from '../../navigation';
+import { useOpenTab } from '../../navigation';
 import { useOpenNotification } from '../../notifications/useOpenNotification';
 import { formatLongDay, toDateKey } from '../../utils';
 import { NotificationCard } from './NotificationCard';
@@ -16,7 +16,8 @@ const EMPTY_ACTIONS = {
   dietitian: { labelKey: 'notifications.empty.openCalendar', screen: 'Calendar' },
 } as const;
 
-export function InboxScreen({ navigation }: ScreenProps<'Inbox'>) {
+export function InboxScreen() {
+  const openTab = useOpenTab();
   const { t } = useTranslation();
   const { role } = useCurrentUser();
   const { showError } = useSnackbar();
@@ -67,7 +68,7 @@ export function InboxScreen({ navigation }: ScreenProps<'Inbox'>) {
             icon="bell-outline"
             title={t('notifications.empty.title')}
             message={t(`notifications.empty.${role}`)}
-            action={{ label: t(labelKey), onPress: () => navigation.popTo('Tabs', { screen }) }}
+            action={{ label: t(labelKey), onPress: () => openTab(screen) }}
           />
         }
       />

@@ -4,11 +4,12 @@ import { hasErrorCode } from '../../api';
 import { useProgram } from '../../api/programs';
 import { EmptyState, IconButton, MedicalDisclaimer, QueryView, Screen } from '../../components';
 import { ProgramSkeleton } from '../../components/programs';
-import type { ScreenProps } from '../../navigation';
+import { useOpenTab, type ScreenProps } from '../../navigation';
 import { buildProgramPdf, usePdfExport } from '../../pdf';
 import { ProgramDays } from './ProgramDays';
 
-export function ProgramScreen({ route, navigation }: ScreenProps<'Program'>) {
+export function ProgramScreen({ route }: ScreenProps<'Program'>) {
+  const openTab = useOpenTab();
   const { t } = useTranslation();
   const query = useProgram(route.params.programId);
   const { exportPdf, isExporting } = usePdfExport();
@@ -40,7 +41,7 @@ export function ProgramScreen({ route, navigation }: ScreenProps<'Program'>) {
           action={{
             label: t('programs.view.unavailableAction'),
             variant: 'secondary',
-            onPress: () => navigation.popTo('Tabs', { screen: 'Programs' }),
+            onPress: () => openTab('Programs'),
           }}
         />
       ) : (

@@ -4,13 +4,14 @@ import { useNow } from '../../api';
 import { usePrefetchPrograms, useProgramList } from '../../api/programs';
 import { EmptyState, MedicalDisclaimer, PagedList, Screen, Skeleton } from '../../components';
 import { useRefetchOnFocus } from '../../hooks';
-import type { TabScreenProps } from '../../navigation';
+import { useOpenTab, type ScreenProps } from '../../navigation';
 import { getProgramPhase } from '../../utils/programs';
 import { ProgramCard } from './ProgramCard';
 
 const PHASE_ORDER = ['active', 'upcoming', 'ended'];
 
-export function ProgramsScreen({ navigation }: TabScreenProps<'Programs'>) {
+export function ProgramsScreen({ navigation }: ScreenProps<'Programs'>) {
+  const openTab = useOpenTab();
   const { t } = useTranslation();
   const now = useNow();
   const programs = useProgramList();
@@ -44,7 +45,7 @@ export function ProgramsScreen({ navigation }: TabScreenProps<'Programs'>) {
             icon="food-apple-outline"
             title={t('programs.list.emptyTitle')}
             message={t('programs.list.emptyMessage')}
-            action={{ label: t('programs.list.emptyAction'), onPress: () => navigation.navigate('Search') }}
+            action={{ label: t('programs.list.emptyAction'), onPress: () => openTab('Search') }}
           />
         }
       />

@@ -4,7 +4,7 @@ import { useProfile, type Profile } from '../../api/profile';
 import { Button, EmptyState, QueryView, Screen } from '../../components';
 import { OnboardingProgress } from '../../components/practice';
 import { usePublishing } from '../../hooks/usePublishing';
-import type { ScreenProps } from '../../navigation';
+import { useOpenTab, type ScreenProps } from '../../navigation';
 import { SetupSummary } from './SetupSummary';
 
 function PublishStatus({ profile }: { profile: Profile }) {
@@ -31,7 +31,8 @@ export function PublishScreen({ navigation, route }: ScreenProps<'Publish'>) {
   const query = useProfile();
   const publishing = usePublishing();
 
-  const openDashboard = () => navigation.popTo('Tabs', { screen: 'Dashboard' });
+  const openTab = useOpenTab();
+  const openDashboard = () => openTab('Dashboard');
   const openStep = (name: 'ProfileEdit' | 'WorkingHours') => navigation.popTo(name, route.params);
 
   function renderFooter({ published, missingFields }: Profile) {

@@ -3,12 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { useNow } from '../../api';
 import { useAppointments } from '../../api/appointments';
 import { EmptyState, PagedList, Screen, Skeleton, Text } from '../../components';
-import type { ScreenProps } from '../../navigation';
+import { useOpenTab, type ScreenProps } from '../../navigation';
 import { RequestCard } from './RequestCard';
 
 const CLOCK_INTERVAL_MS = 5000;
 
 export function RequestsScreen({ navigation }: ScreenProps<'Requests'>) {
+  const openTab = useOpenTab();
   const { t } = useTranslation();
   const query = useAppointments({ period: 'upcoming', status: 'pending' });
   const now = useNow(CLOCK_INTERVAL_MS);
@@ -41,7 +42,7 @@ export function RequestsScreen({ navigation }: ScreenProps<'Requests'>) {
             message={t('appointments.requests.emptyMessage')}
             action={{
               label: t('appointments.requests.openCalendar'),
-              onPress: () => navigation.popTo('Tabs', { screen: 'Calendar' }),
+              onPress: () => openTab('Calendar'),
             }}
           />
         }

@@ -7,7 +7,7 @@ import { useDietitianSearch } from '../../api/dietitians';
 import { EmptyState, IconButton, PagedList, Screen, SearchField } from '../../components';
 import { InboxButton } from '../../components/InboxButton';
 import { useDebouncedValue, useRefetchOnFocus } from '../../hooks';
-import type { TabScreenProps } from '../../navigation';
+import type { ScreenProps } from '../../navigation';
 import { layout } from '../../theme';
 import { DietitianCard, DietitianCardSkeletons } from './DietitianCard';
 import { FilterChips } from './FilterChips';
@@ -15,7 +15,7 @@ import { useFilterControls, type Filters } from './filters';
 import { FilterSheet } from './FilterSheet';
 import { ResultsHeader } from './ResultsHeader';
 
-export function SearchScreen({ navigation }: TabScreenProps<'Search'>) {
+export function SearchScreen({ navigation }: ScreenProps<'Search'>) {
   const { t } = useTranslation();
   const [nameText, setNameText] = useState('');
   const [filters, setFilters] = useState<Filters>({});

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button, Checkbox, MedicalDisclaimer, Notice, Screen, Text, TextField } from '../../components';
-import type { RootStackParamList, ScreenProps } from '../../navigation';
+import type { StackParamList, ScreenProps } from '../../navigation';
 import { RolePicker } from './RolePicker';
 import { styles } from './styles';
 import { useSignUpForm } from './useSignUpForm';
@@ -11,7 +11,7 @@ export function SignUpScreen({ navigation, route }: ScreenProps<'SignUp'>) {
   const { t } = useTranslation();
   const form = useSignUpForm(route.params.signUpToken);
 
-  const renderReadButton = (params: RootStackParamList['LegalDocument']) => (
+  const renderReadButton = (params: StackParamList['LegalDocument']) => (
     <Button
       variant="text"
       label={t('auth.signUp.read')}
