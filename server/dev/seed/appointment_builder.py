@@ -108,11 +108,13 @@ class AppointmentBuilder:
     def build_records(self) -> list[Values]:
         appointments = self.appointments.values()
         confirmed_ids = {row["client_id"] for row in appointments if row["status"] not in UNCONFIRMED_STATUSES}
+        names_by_id = {client.id: client.full_name for client in self.state.clients}
         return [
             {
                 "id": uuid4(),
                 "dietitian_id": self.profile.user_id,
                 "client_id": client_id,
+                "client_name": names_by_id[client_id],
                 "has_confirmed_booking": client_id in confirmed_ids,
             }
             for client_id in dict.fromkeys(row["client_id"] for row in appointments)

@@ -5,9 +5,9 @@ from datetime import datetime, timedelta
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, bindparam
+from sqlalchemy import ColumnElement, and_, bindparam, true
 from sqlalchemy.orm import aliased
-from sqlmodel import col
+from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 from sqlmodel.sql.expression import Select
 
@@ -17,6 +17,7 @@ from kivam.core.errors import NotFoundError
 from kivam.core.pagination import Keyset, Page
 from kivam.core.schemas import Timestamp
 from kivam.models import ACTIVE_STATUSES, Appointment, ClientRecord, DietitianProfile, Review, Role, User
+from kivam.records.queries import IS_RECORD_APPOINTMENT, select_record_client_id
 from kivam.rooms.service import IS_ROOM_READY
 
 AppointmentSelect = Select[*tuple[Any, ...]]
@@ -27,6 +28,15 @@ MAX_APPOINTMENT_LENGTH = timedelta(hours=2)
 PARTY_COLUMNS = {Role.CLIENT: col(Appointment.client_id), Role.DIETITIAN: col(Appointment.dietitian_id)}
 EARLIEST_FIRST = Keyset(col(Appointment.start), col(Appointment.id), key_type=tuple[Timestamp, UUID])
 LATEST_FIRST = Keyset(col(Appointment.start), col(Appointment.id), key_type=tuple[Timestamp, UUID], is_descending=True)
+
+# LATERAL with a LIMIT reads one record for each appointment. A plain join's cached plan reads all of the practice's.
+PAIR_RECORD = (
+    select(ClientRecord.id, ClientRecord.has_confirmed_booking)
+    .where(IS_RECORD_APPOINTMENT)
+    .correlate(Appointment)
+    .limit(1)
+    .lateral()
+)
 
 
 def build_base_statement(role: Role) -> AppointmentSelect:
@@ -41,8 +51,8 @@ def build_base_statement(role: Role) -> AppointmentSelect:
         DietitianProfile.district,
         DietitianProfile.clinic_address,
         DietitianProfile.published,
-        col(ClientRecord.id).label("record_id"),
-        ClientRecord.has_confirmed_booking,
+        PAIR_RECORD.c.id.label("record_id"),
+        PAIR_RECORD.c.has_confirmed_booking,
         IS_ROOM_READY.label("is_room_ready"),
     ]
     return (
@@ -51,13 +61,7 @@ def build_base_statement(role: Role) -> AppointmentSelect:
         .join(other_party, col(other_party.id) == other_party_id)
         .outerjoin(DietitianProfile, col(DietitianProfile.user_id) == Appointment.dietitian_id)
         .outerjoin(Review, col(Review.appointment_id) == Appointment.id)
-        .outerjoin(
-            ClientRecord,
-            and_(
-                col(ClientRecord.dietitian_id) == Appointment.dietitian_id,
-                col(ClientRecord.client_id) == Appointment.client_id,
-            ),
-        )
+        .outerjoin(PAIR_RECORD, true())
         .where(PARTY_COLUMNS[role] == bindparam("viewer_id"))
     )
 
@@ -106,7 +110,8 @@ async def read_appointment_page(
     if query.status is not None:
         statement = statement.where(col(Appointment.status) == query.status)
     if query.record_id is not None:
-        statement = statement.where(col(ClientRecord.id) == query.record_id)
+        is_record_client = col(Appointment.client_id) == select_record_client_id(query.record_id)
+        statement = statement.where(is_record_client, PAIR_RECORD.c.id == query.record_id)
     keyset = EARLIEST_FIRST if is_upcoming else LATEST_FIRST
     appointments = await find_appointments(session, keyset.select_page(statement, query), viewer=viewer, now=now)
     items, next_cursor = keyset.split_page(appointments, query, lambda item: (item.start, item.id))

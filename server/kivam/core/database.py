@@ -21,6 +21,8 @@ class Database:
             pool_size=settings.database_pool_size,
             max_overflow=0,
             pool_timeout=settings.database_pool_timeout_seconds,
+            # Reusing the latest connection keeps its prepared statements and catalog caches warm.
+            pool_use_lifo=True,
             hide_parameters=True,
             connect_args={"connect_timeout": CONNECT_TIMEOUT_SECONDS},
         )

@@ -17,6 +17,13 @@ class Locale(StrEnum):
     EN = "en"
 
 
+NAME_TYPE = String(collation="tr-x-icu")
+
+
+def build_search_column(name_column: str) -> Column[str]:
+    return Column(String, Computed(f"fold_search_text({name_column})", persisted=True))
+
+
 def build_photo_url(photo_name: str | None) -> str | None:
     return None if photo_name is None else f"/files/photos/{photo_name}"
 
@@ -30,10 +37,8 @@ class User(Entity, table=True):
 
     phone: str | None = Field(unique=True)
     role: Role = Field(sa_type=build_enum_type(Role))
-    full_name: str = Field(sa_type=String(collation="tr-x-icu"))
-    search_name: str | None = Field(
-        default=None, sa_column=Column(String, Computed("fold_search_text(full_name)", persisted=True))
-    )
+    full_name: str = Field(sa_type=NAME_TYPE)
+    search_name: str | None = Field(default=None, sa_column=build_search_column("full_name"))
     photo_name: str | None = None
     locale: Locale = Field(default=Locale.TR, sa_type=build_enum_type(Locale))
     accepted_terms_at: datetime

@@ -3,8 +3,8 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from kivam.availability.service import lock_profile
 from kivam.core.errors import InvalidFieldError
-from kivam.files.uploads import lock_active_user
-from kivam.models import DietitianProfile, User, WorkingHours
+from kivam.core.locks import lock_active_user
+from kivam.models import ClientRecord, DietitianProfile, Role, User, WorkingHours
 from kivam.profiles.catalog import DISTRICTS_BY_CITY
 from kivam.profiles.publishing import PUBLISH_REQUIREMENTS, check_profile_complete, find_missing_fields
 from kivam.profiles.schemas import ProfileRead, ProfileUpdate
@@ -35,14 +35,19 @@ async def replace_profile(session: AsyncSession, *, user: User, data: ProfileUpd
 
 
 async def rename_user(session: AsyncSession, *, user: User, full_name: str) -> None:
-    """A license is verified for a name, so a new name clears `license_verified`."""
+    """A license is verified for a name, so a new name clears `license_verified`. Records copy a client's name."""
     if full_name == user.full_name:
         return
     await lock_active_user(session, user)
     user.full_name = full_name
-    await session.exec(
-        update(DietitianProfile).where(col(DietitianProfile.user_id) == user.id).values(license_verified=False)
-    )
+    if user.role is Role.CLIENT:
+        await session.exec(
+            update(ClientRecord).where(col(ClientRecord.client_id) == user.id).values(client_name=full_name)
+        )
+    else:
+        await session.exec(
+            update(DietitianProfile).where(col(DietitianProfile.user_id) == user.id).values(license_verified=False)
+        )
 
 
 def check_location(city: str | None, district: str | None) -> None:

@@ -11,11 +11,14 @@ from kivam.core.people import PersonRead
 from kivam.models import ClientRecord, Program, ProgramStatus, Role, StoredPdf, User
 from kivam.programs.days import MealsByDayIndex, count_days, find_meals
 from kivam.programs.schemas import ProgramDayContent, ProgramListQuery, ProgramRead, ProgramSummary
+from kivam.records.queries import select_record_client_id
 
 IS_PROGRAM_RECORD = and_(
     col(ClientRecord.dietitian_id) == Program.dietitian_id, col(ClientRecord.client_id) == Program.client_id
 )
-BASE_STATEMENT = select(Program, User, col(ClientRecord.id)).select_from(Program).join(ClientRecord, IS_PROGRAM_RECORD)
+# A join would lower the planner's row estimate so far that it sorts all of a practice's programs for each page.
+RECORD_ID = select(col(ClientRecord.id)).where(IS_PROGRAM_RECORD).correlate(Program).scalar_subquery()
+BASE_STATEMENT = select(Program, User, RECORD_ID).select_from(Program)
 
 # Each row holds the program, the other party and the record's id.
 VISIBLE_STATEMENTS = {
@@ -49,7 +52,8 @@ def build_summary(viewer: User, program: Program, other_party: User, record_id: 
 async def find_programs(session: AsyncSession, *, viewer: User, query: ProgramListQuery) -> Page[ProgramSummary]:
     statement = VISIBLE_STATEMENTS[viewer.role]
     if query.record_id is not None:
-        statement = statement.where(ClientRecord.id == query.record_id)
+        is_record_client = col(Program.client_id) == select_record_client_id(query.record_id)
+        statement = statement.where(is_record_client, query.record_id == RECORD_ID)
     rows = (
         await session.exec(LATEST_FIRST_KEYSET.select_page(statement, query), params={"viewer_id": viewer.id})
     ).all()

@@ -25,7 +25,7 @@ async def build_record_read(session: AsyncSession, *, record: ClientRecord, now:
     return RecordRead(
         id=record.id,
         client=PersonRead.model_validate(client),
-        phone=client.phone if record.has_confirmed_booking else None,
+        phone=record.get_visible_phone(client),
         can_book_follow_up=record.has_confirmed_booking,
         birth_year=record.birth_year,
         age=None if record.birth_year is None else get_istanbul_date(now).year - record.birth_year,
@@ -42,4 +42,4 @@ def apply_details(record: ClientRecord, *, data: RecordUpdate, now: datetime) ->
         raise InvalidFieldError("birthYear", "less_than_equal", f"birthYear must not be after {current_year}")
     record.birth_year = data.birth_year
     record.height_cm = data.height_cm
-    record.goal = data.goal or None
+    record.goal = data.goal

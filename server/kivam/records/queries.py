@@ -1,7 +1,7 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ScalarSelect, bindparam, true
+from sqlalchemy import ScalarSelect, bindparam
 from sqlmodel import col, func, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
@@ -37,13 +37,22 @@ NEXT_START: ScalarSelect[datetime] = (
     .scalar_subquery()
 )
 
-CLIENT_STATEMENT = (
-    select(col(User.full_name), col(User.photo_name)).where(IS_RECORD_CLIENT).correlate(ClientRecord).limit(1)
+# PostgreSQL evaluates the subqueries after the sort and the limit, so only for the rows of the page.
+SUMMARY_STATEMENT = (
+    select(col(ClientRecord.id), col(ClientRecord.client_id), col(ClientRecord.client_name))
+    .add_columns(
+        select(User.photo_name).where(IS_RECORD_CLIENT).scalar_subquery().label("photo_name"),
+        LAST_START.label("last_start"),
+        NEXT_START.label("next_start"),
+    )
+    .where(IS_OWN_RECORD)
 )
-# PostgreSQL evaluates the two subqueries after the sort and the limit, so only for the rows of the page.
-SUMMARY_STATEMENT = select(
-    col(ClientRecord.id), col(ClientRecord.client_id), LAST_START.label("last_start"), NEXT_START.label("next_start")
-).where(IS_OWN_RECORD)
+NAME_ORDER = Keyset(col(ClientRecord.client_name), col(ClientRecord.id), key_type=tuple[PlainText, UUID])
+
+
+def select_record_client_id(record_id: UUID) -> ScalarSelect[UUID]:
+    """Narrows a practice's list to the rows of one client, which are indexed."""
+    return select(ClientRecord.client_id).where(ClientRecord.id == record_id).correlate(None).scalar_subquery()
 
 
 async def get_own_record(
@@ -60,18 +69,16 @@ async def get_own_record(
 async def find_record_summaries(
     session: AsyncSession, *, dietitian_id: UUID, query: RecordListQuery, now: datetime
 ) -> Page[RecordSummary]:
-    # LATERAL with a LIMIT reads each client by primary key. For a large practice a plain join scans every user.
-    client = CLIENT_STATEMENT.where(build_name_filter(query.name_query)).lateral()
-    keyset = Keyset(client.c.full_name, col(ClientRecord.id), key_type=tuple[PlainText, UUID])
-    statement = keyset.select_page(SUMMARY_STATEMENT.add_columns(*client.c).join(client, true()), query)
+    name_filter = build_name_filter(col(ClientRecord.client_search_name), query.name_query)
+    statement = NAME_ORDER.select_page(SUMMARY_STATEMENT.where(name_filter), query)
     connection = await session.connection()
     rows = (await connection.execute(statement, {"dietitian_id": dietitian_id, "now": now})).all()
-    page_rows, next_cursor = keyset.split_page(rows, query, lambda row: (row.full_name, row.id))
+    page_rows, next_cursor = NAME_ORDER.split_page(rows, query, lambda row: (row.client_name, row.id))
     summaries = [
         RecordSummary(
             id=row.id,
             client=PersonRead(
-                id=row.client_id, full_name=row.full_name, photo_url=build_photo_url(row.photo_name), is_deleted=False
+                id=row.client_id, full_name=row.client_name, photo_url=build_photo_url(row.photo_name), is_deleted=False
             ),
             last_appointment_start=row.last_start,
             next_appointment_start=row.next_start,

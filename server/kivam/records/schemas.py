@@ -6,7 +6,7 @@ from pydantic import Field
 
 from kivam.core.pagination import PageQuery
 from kivam.core.people import PersonRead
-from kivam.core.schemas import ApiModel, CalendarDate, PlainText, Timestamp
+from kivam.core.schemas import ApiModel, CalendarDate, EmptyAsNone, PlainText, Timestamp
 
 
 class RecordListQuery(PageQuery):
@@ -25,7 +25,7 @@ class RecordSummary(ApiModel):
 class RecordUpdate(ApiModel):
     birth_year: Annotated[int, Field(ge=1900, lt=2100)] | None = None
     height_cm: Annotated[int, Field(ge=50, le=250)] | None = None
-    goal: Annotated[PlainText, Field(max_length=500)] | None = None
+    goal: Annotated[PlainText, Field(max_length=500), EmptyAsNone] | None = None
 
 
 class MeasurementUpdate(ApiModel):

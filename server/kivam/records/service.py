@@ -4,12 +4,20 @@ from uuid import UUID, uuid4
 
 from sqlalchemy import bindparam, not_, update
 from sqlalchemy.dialects.postgresql import insert
-from sqlmodel import col
+from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from kivam.models import ClientRecord
+from kivam.models import ClientRecord, User
 
-ENSURE_RECORD_STATEMENT = insert(ClientRecord).on_conflict_do_nothing().execution_options(dml_strategy="raw")
+ENSURE_RECORD_STATEMENT = (
+    insert(ClientRecord)
+    .values(
+        client_id=bindparam("subject_id"),
+        client_name=select(User.full_name).where(User.id == bindparam("subject_id")).scalar_subquery(),
+    )
+    .on_conflict_do_nothing()
+    .execution_options(dml_strategy="raw")
+)
 
 MARK_CONFIRMED_STATEMENT = (
     update(ClientRecord)
@@ -24,8 +32,9 @@ MARK_CONFIRMED_STATEMENT = (
 
 
 async def ensure_record(session: AsyncSession, *, dietitian_id: UUID, client_id: UUID) -> None:
+    """The client must be locked, so that a concurrent rename cannot miss the new record."""
     await session.exec(
-        ENSURE_RECORD_STATEMENT, params={"id": uuid4(), "dietitian_id": dietitian_id, "client_id": client_id}
+        ENSURE_RECORD_STATEMENT, params={"id": uuid4(), "dietitian_id": dietitian_id, "subject_id": client_id}
     )
 
 

@@ -20,13 +20,10 @@ from sqlmodel import col
 
 from kivam.availability.queries import SCHEDULE_JSON
 from kivam.core.pagination import Keyset
-from kivam.core.people import build_name_filter
+from kivam.core.people import build_name_filter, remove_title
 from kivam.models import DietitianProfile, Mode, Role, User
 from kivam.models.profiles import LOWEST_PRICE_SQL, OFFERED_PRICE_SQL, SORT_RATING_SQL
 from kivam.search.schemas import DietitianQuery, DietitianSort
-
-# The app shows "Dyt." before a name, so people type it. It is not part of the stored name.
-TITLE_WORDS = {"dyt", "dyt.", "diyetisyen"}
 
 SortInteger = Annotated[int, Field(ge=0, lt=2**31)]
 SortRating = Annotated[Decimal, Field(ge=0, le=5, decimal_places=1)]
@@ -66,9 +63,9 @@ def build_search_conditions(query: DietitianQuery) -> list[ColumnElement[bool]]:
         conditions.append(literal(query.specialty.value) == any_(col(DietitianProfile.specialties)))
     if query.min_rating:
         conditions.append(col(DietitianProfile.rating_avg) >= Decimal(str(query.min_rating)))
-    if name_words := [word for word in (query.name_query or "").split() if word.lower() not in TITLE_WORDS]:
+    if name_query := remove_title(query.name_query or "").strip():
         matching_ids = select(col(User.id)).where(
-            col(User.role) == Role.DIETITIAN, build_name_filter(" ".join(name_words))
+            col(User.role) == Role.DIETITIAN, build_name_filter(col(User.search_name), name_query)
         )
         conditions.append(col(DietitianProfile.user_id).in_(matching_ids.correlate(None)))
     return conditions

@@ -2,11 +2,12 @@ import asyncio
 from datetime import datetime
 
 import pytest
-from sqlalchemy import event, text
+from sqlalchemy import text
 
 from kivam.models import Appointment, AppointmentStatus, Block, ClientRecord, DietitianProfile, Mode
 from tests.support.appointments import build_booking, get_outcome, list_notifications
 from tests.support.clock import parse_istanbul
+from tests.support.sql import execute_sql
 
 
 async def test_booking_is_pending_at_the_price_of_its_mode(client_api, dietitian):
@@ -173,13 +174,16 @@ async def test_same_id_from_another_client_conflicts(client_api, dietitian, fact
 
 
 @pytest.fixture
-def failing_commit(client_api, dietitian, database):
-    def raise_error(connection):
-        raise RuntimeError("commit failed")
-
-    event.listen(database.engine.sync_engine, "commit", raise_error, once=True)
+async def failing_commit(database):
+    """PostgreSQL runs a deferred trigger during COMMIT."""
+    await execute_sql(
+        database,
+        "CREATE FUNCTION fail_commit() RETURNS trigger LANGUAGE plpgsql AS $$ BEGIN RAISE 'commit failed'; END $$;"
+        "CREATE CONSTRAINT TRIGGER fail_commit AFTER INSERT ON appointments INITIALLY DEFERRED "
+        "FOR EACH ROW EXECUTE FUNCTION fail_commit()",
+    )
     yield
-    event.remove(database.engine.sync_engine, "commit", raise_error)
+    await execute_sql(database, "DROP FUNCTION fail_commit CASCADE")
 
 
 @pytest.mark.usefixtures("failing_commit")

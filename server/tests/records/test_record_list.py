@@ -36,6 +36,14 @@ async def test_list_filters_by_name(dietitian_api, named_records, name_query, ex
     assert get_names(await dietitian_api.get("/records", params={"nameQuery": name_query})) == expected_names
 
 
+async def test_list_finds_a_renamed_client_by_the_new_name(dietitian_api, client_api, factory, client, dietitian):
+    await factory.make_record(client, dietitian)
+
+    await client_api.patch("/users/me", json={"fullName": "Deniz Işık"})
+
+    assert get_names(await dietitian_api.get("/records", params={"nameQuery": "isik"})) == ["Deniz Işık"]
+
+
 async def test_list_omits_the_clients_of_another_dietitian(factory, sign_in, named_records):
     other_api = await sign_in(await factory.make_dietitian("Mert Kaya"))
 

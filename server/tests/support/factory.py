@@ -74,7 +74,8 @@ class Factory:
         records = await self.find_rows(
             ClientRecord, ClientRecord.client_id == client.id, ClientRecord.dietitian_id == dietitian.id
         )
-        record = records[0] if records else ClientRecord(client_id=client.id, dietitian_id=dietitian.id)
+        new_record = ClientRecord(client_id=client.id, client_name=client.full_name, dietitian_id=dietitian.id)
+        record = records[0] if records else new_record
         return await self.save_row(record.sqlmodel_update(fields))
 
     async def make_appointment(self, client, dietitian, start="2027-03-03 10:00", minutes=60, **fields):
