@@ -11,6 +11,7 @@ from kivam.search.queries import IS_REQUESTED_DIETITIAN, IS_VISIBLE_TO_VIEWER
 from kivam.search.schemas import PublicReview
 
 NEWEST_FIRST = Keyset(col(Review.created_at), col(Review.id), key_type=tuple[Timestamp, UUID], is_descending=True)
+REVIEWS_WITH_AUTHORS = select(Review, User.full_name).join(User, col(User.id) == Review.client_id)
 SELECT_VISIBLE_ID = select(DietitianProfile.user_id).where(IS_REQUESTED_DIETITIAN, IS_VISIBLE_TO_VIEWER)
 
 
@@ -23,27 +24,23 @@ def abbreviate_name(full_name: str) -> str | None:
     return f"{first_name} {other_names[-1][0].replace('i', 'İ').upper()}."
 
 
+def build_public_review(review: Review, author_full_name: str) -> PublicReview:
+    return PublicReview(
+        id=review.id,
+        author_name=abbreviate_name(author_full_name),
+        stars=review.stars,
+        comment=review.comment,
+        created_at=review.created_at,
+    )
+
+
 async def find_public_reviews(
     session: AsyncSession, *, dietitian_id: UUID, viewer_id: UUID, query: PageQuery
 ) -> Page[PublicReview]:
     parameters = {"dietitian_id": dietitian_id, "viewer_id": viewer_id}
     if (await session.exec(SELECT_VISIBLE_ID, params=parameters)).first() is None:
         raise NotFoundError("dietitian", dietitian_id)
-    statement = (
-        select(Review, User.full_name)
-        .join(User, col(User.id) == Review.client_id)
-        .where(Review.dietitian_id == dietitian_id)
-    )
+    statement = REVIEWS_WITH_AUTHORS.where(Review.dietitian_id == dietitian_id)
     rows = (await session.exec(NEWEST_FIRST.select_page(statement, query))).all()
     page_rows, next_cursor = NEWEST_FIRST.split_page(rows, query, lambda row: (row[0].created_at, row[0].id))
-    items = [
-        PublicReview(
-            id=review.id,
-            author_name=abbreviate_name(full_name),
-            stars=review.stars,
-            comment=review.comment,
-            created_at=review.created_at,
-        )
-        for review, full_name in page_rows
-    ]
-    return Page(items=items, next_cursor=next_cursor)
+    return Page(items=[build_public_review(*row) for row in page_rows], next_cursor=next_cursor)

@@ -1,5 +1,8 @@
+import asyncio
 import json
+from itertools import groupby
 
+from kivam.core.encryption import decrypt_bytes
 from kivam.models import AppointmentStatus
 from tests.users import history as markers
 from tests.users.history import create_history, find_markers
@@ -32,9 +35,9 @@ async def test_dietitian_export_has_every_text_of_the_practice(history, dietitia
 
 
 async def test_export_has_no_text_of_other_users(history, factory, sign_in, user):
-    stranger = await (factory.make_client if user.role == "client" else factory.make_dietitian)("Can Demir")
+    other_user = await (factory.make_client if user.role == "client" else factory.make_dietitian)("Can Demir")
 
-    assert find_markers(json.dumps(await fetch_export(await sign_in(stranger)))) == set()
+    assert find_markers(json.dumps(await fetch_export(await sign_in(other_user)))) == set()
 
 
 async def test_export_states_the_account_and_its_accepted_texts(client_api, client):
@@ -83,3 +86,21 @@ async def test_statement_count_does_not_grow_with_the_data(
     await fetch_export(dietitian_api)
 
     assert len(executed_statements) == expected_count
+
+
+async def test_export_yields_the_event_loop_between_batches(factory, dietitian_api, client, dietitian, monkeypatch):
+    for hour in range(10, 15):
+        await factory.make_appointment(client, dietitian, f"2027-03-03 {hour}:00", note="PCOS")
+    events = []
+
+    def record_decryption(ciphertext):
+        events.append("decryption")
+        asyncio.get_running_loop().call_soon(events.append, "other task")
+        return decrypt_bytes(ciphertext)
+
+    monkeypatch.setattr("kivam.users.batches.BATCH_SIZE", 2)
+    monkeypatch.setattr("kivam.core.encryption.decrypt_bytes", record_decryption)
+
+    await fetch_export(dietitian_api)
+
+    assert [len(list(run)) for event, run in groupby(events) if event == "decryption"] == [2, 2, 1]
