@@ -43,7 +43,7 @@ async def redeem_code(context: AppContext, *, phone: str, action: VerificationAc
     """Raise unless `code` is the current code of `phone` and `action`. Each call uses one attempt."""
     settings, code_store = context.settings, context.adapters.code_store
     expired_error = ApiError(ErrorCode.CODE_EXPIRED, f"phone has no unexpired, unused code for action {action}")
-    locked_error = ApiError(ErrorCode.CODE_ATTEMPTS_EXCEEDED, f"all {MAX_ATTEMPT_COUNT} attempts are used")
+    attempts_error = ApiError(ErrorCode.CODE_ATTEMPTS_EXCEEDED, f"all {MAX_ATTEMPT_COUNT} attempts are used")
 
     stored_code = await code_store.find_latest_sent_code(compute_keyed_hash(settings, phone), action)
     now = context.adapters.clock.get_now()
@@ -51,7 +51,7 @@ async def redeem_code(context: AppContext, *, phone: str, action: VerificationAc
         raise expired_error
     attempt_count = await code_store.count_attempt(stored_code.id, MAX_ATTEMPT_COUNT)
     if attempt_count is None:
-        raise locked_error
+        raise attempts_error
     if not hmac.compare_digest(stored_code.code_hash, compute_keyed_hash(settings, phone + code)):
         raise ApiError(ErrorCode.CODE_INCORRECT, "code is incorrect", attempts_left=MAX_ATTEMPT_COUNT - attempt_count)
     if not await code_store.consume_code(stored_code.id):

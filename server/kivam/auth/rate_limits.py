@@ -22,8 +22,7 @@ def check_code_limits(settings: Settings, new_code: VerificationCode, codes: Seq
         return ceil((oldest_within_limit + window - new_code.created_at).total_seconds())
 
     phone_codes = [code for code in codes if code.phone_hash == new_code.phone_hash]
-    # Separate counts keep a stranger's sign-in requests from blocking the owner's signed-in actions.
-    group_codes = [code for code in phone_codes if is_sign_in_code(code) == is_sign_in_code(new_code)]
+    group_codes = [code for code in phone_codes if get_limit_group(code) == get_limit_group(new_code)]
     ip_codes = [code for code in codes if code.ip_hash == new_code.ip_hash]
     wait_seconds = max(
         compute_wait_seconds(group_codes, settings.codes_per_phone_per_hour, HOUR),
@@ -43,5 +42,6 @@ def check_code_limits(settings: Settings, new_code: VerificationCode, codes: Seq
         )
 
 
-def is_sign_in_code(code: VerificationCode) -> bool:
-    return code.action is VerificationAction.SIGN_IN
+def get_limit_group(code: VerificationCode) -> VerificationAction | None:
+    """An action that anyone can request for any number is counted alone, so that it can't block the owner's actions."""
+    return code.action if code.action in (VerificationAction.SIGN_IN, VerificationAction.CONFIRM_NEW_PHONE) else None

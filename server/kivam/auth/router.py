@@ -24,16 +24,16 @@ async def request_code(
     # This transaction ends before the SMS is sent, so that a slow gateway holds no database connection.
     async with context.adapters.database.begin_transaction() as session:
         if data.action is VerificationAction.SIGN_IN:
-            reader = await service.find_user_by_phone(session, phone)
+            recipient = await service.find_user_by_phone(session, phone)
         else:
             principal = await get_principal(request, session, credentials)
             await service.check_action_phone(session, principal=principal, action=data.action, phone=phone, now=now)
-            reader = principal.user
+            recipient = principal.user
     await codes.send_code(
         context,
         phone=phone,
         action=data.action,
-        locale=reader.locale if reader else data.locale,
+        locale=recipient.locale if recipient else data.locale,
         ip_address=request.client.host if request.client else "",
     )
     response.headers["Retry-After"] = str(RESEND_INTERVAL.seconds)

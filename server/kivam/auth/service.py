@@ -1,5 +1,6 @@
 from datetime import datetime
 
+from sqlalchemy import bindparam
 from sqlalchemy.dialects.postgresql import insert
 from sqlmodel import select
 from sqlmodel.ext.asyncio.session import AsyncSession
@@ -13,9 +14,12 @@ from kivam.core.settings import Settings
 from kivam.legal.versions import NOTICE_VERSION, TERMS_VERSION
 from kivam.models import DietitianProfile, Role, User, VerificationAction
 
+# The lock orders a sign-in with a phone change or a deletion, so that no new session escapes their revocation.
+USER_STATEMENT = select(User).where(User.phone == bindparam("phone")).with_for_update(read=True, key_share=True)
+
 
 async def find_user_by_phone(session: AsyncSession, phone: str) -> User | None:
-    return (await session.exec(select(User).where(User.phone == phone))).first()
+    return (await session.exec(USER_STATEMENT, params={"phone": phone})).first()
 
 
 async def check_action_phone(
@@ -56,7 +60,7 @@ async def register_user(session: AsyncSession, *, verified_phone: str, data: Use
         created_at=now,
     )
     await session.exec(insert(User).values(new_user.model_dump(exclude_none=True)).on_conflict_do_nothing())
-    user = (await session.exec(select(User).where(User.phone == verified_phone))).one()
+    user = (await session.exec(USER_STATEMENT, params={"phone": verified_phone})).one()
     if user.id == new_user.id and user.role is Role.DIETITIAN:
         session.add(DietitianProfile(user_id=user.id))
     return user

@@ -11,14 +11,12 @@ from kivam.core.error_codes import ErrorCode
 from kivam.core.errors import ApiError
 from kivam.core.settings import Settings
 from kivam.models import User, UserSession
-from kivam.realtime.service import publish_session_revocation
+from kivam.realtime.events import SessionRevoked
+from kivam.realtime.service import publish_events
 
 SESSION_LIFETIME = timedelta(days=90)
 
-# A sign-in that races the account's deletion can leave a session behind, so deleted users are excluded here.
-SESSION_USER_STATEMENT = (
-    select(User).join(UserSession).where(UserSession.id == bindparam("session_id"), col(User.deleted_at).is_(None))
-)
+SESSION_USER_STATEMENT = select(User).join(UserSession).where(UserSession.id == bindparam("session_id"))
 
 
 @dataclass(frozen=True)
@@ -50,8 +48,5 @@ async def authenticate_token(session: AsyncSession, settings: Settings, *, token
 
 async def revoke_sessions(session: AsyncSession, *conditions: ColumnElement[bool]) -> None:
     """Delete the `UserSession` rows that match `conditions`, and close their WebSockets."""
-    revoked_sessions = await session.exec(
-        delete(UserSession).where(*conditions).returning(col(UserSession.user_id), col(UserSession.id))
-    )
-    for user_id, session_id in revoked_sessions.all():
-        await publish_session_revocation(session, user_id=user_id, session_id=session_id)
+    result = await session.exec(delete(UserSession).where(*conditions).returning(col(UserSession.id)))
+    await publish_events(session, [SessionRevoked(session_id=session_id) for session_id in result.scalars()])

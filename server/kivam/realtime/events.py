@@ -27,7 +27,6 @@ class ResourceChanged(ApiModel):
 
 class SessionRevoked(ApiModel):
     type: Literal["session_revoked"] = "session_revoked"
-    user_id: UUID
     session_id: UUID
 
 

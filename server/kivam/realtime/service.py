@@ -7,7 +7,7 @@ from sqlalchemy import ARRAY, ColumnElement, Text, bindparam
 from sqlmodel import func, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from kivam.realtime.events import CHANNEL, Event, Resource, ResourceChanged, SessionRevoked, WorkQueue, WorkQueued
+from kivam.realtime.events import CHANNEL, Event, Resource, ResourceChanged, WorkQueue, WorkQueued
 
 PUBLISH_STATEMENT = select(func.pg_notify(CHANNEL, func.unnest(bindparam("payloads", type_=ARRAY(Text)))))
 
@@ -21,10 +21,6 @@ async def publish_event(
 ) -> None:
     event = ResourceChanged(user_ids=list(user_ids), resource=resource, resource_id=resource_id)
     await publish_events(session, [event])
-
-
-async def publish_session_revocation(session: AsyncSession, *, user_id: UUID, session_id: UUID) -> None:
-    await publish_events(session, [SessionRevoked(user_id=user_id, session_id=session_id)])
 
 
 def build_work_signal(queue: WorkQueue) -> ColumnElement[None]:

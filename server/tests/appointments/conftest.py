@@ -1,7 +1,4 @@
-import asyncio
-
 import pytest
-from sqlalchemy import text
 
 from kivam.models import VerificationAction
 from tests.support.appointments import format_start
@@ -18,18 +15,3 @@ def post_action(sign_in, client, dietitian):
         return await api.post(path, json=default_body.get(action, {}) | body)
 
     return send_request
-
-
-@pytest.fixture
-def wait_until_lock_is_awaited(database):
-    async def poll_waiting_backends():
-        statement = text(
-            "SELECT 1 FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'"
-        )
-        async with asyncio.timeout(10):
-            while True:
-                async with database.begin_transaction() as session:
-                    if (await session.exec(statement)).first():
-                        return
-
-    return poll_waiting_backends

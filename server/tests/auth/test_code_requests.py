@@ -2,7 +2,7 @@ import asyncio
 
 import pytest
 
-from kivam.models import Locale, VerificationCode
+from kivam.models import Locale, VerificationAction, VerificationCode
 
 pytestmark = pytest.mark.usefixtures("code_store")
 
@@ -105,6 +105,23 @@ async def test_sign_in_limit_does_not_block_signed_in_actions(api, client_api, c
     await request_codes(api, clock, request_count=10, interval_minutes=1, phone=client.phone)
 
     assert (await request_code(client_api, client.phone, action="cancel_appointment")).status_code == 204
+
+
+async def test_new_phone_codes_of_another_user_do_not_block_signed_in_actions(
+    client_api, client, dietitian, sign_in, settings
+):
+    settings.codes_per_phone_per_hour = 1
+    other_api = await sign_in(dietitian, VerificationAction.CHANGE_PHONE)
+    (await request_code(other_api, client.phone, action="confirm_new_phone")).raise_for_status()
+
+    assert (await request_code(client_api, client.phone, action="cancel_appointment")).status_code == 204
+
+
+async def test_signed_in_actions_share_one_limit(client_api, client, settings):
+    settings.codes_per_phone_per_hour = 1
+    await request_code(client_api, client.phone, action="cancel_appointment")
+
+    assert (await request_code(client_api, client.phone, action="delete_account")).json()["code"] == "rate_limited"
 
 
 async def test_ip_limit_counts_all_phones(api, settings):

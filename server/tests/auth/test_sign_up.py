@@ -44,6 +44,13 @@ async def test_sign_up_collapses_whitespace_in_the_name(sign_up_api):
     assert response.json()["user"]["fullName"] == "Deniz Yılmaz"
 
 
+@pytest.mark.parametrize("title", ["Dyt. ", "dyt.", "Uzm. Dyt. ", "DİYETİSYEN ", "Uzman Diyetisyen "])
+async def test_sign_up_removes_the_title_that_the_app_adds(sign_up_api, title):
+    body = SIGN_UP_BODY | {"role": "dietitian", "fullName": f"{title}Elif Aydın"}
+
+    assert (await sign_up_api.post("/users", json=body)).json()["user"]["fullName"] == "Elif Aydın"
+
+
 async def test_repeated_sign_up_returns_the_same_user(sign_up_api):
     first_response = await sign_up_api.post("/users", json=SIGN_UP_BODY | {"role": "dietitian"})
 
@@ -54,7 +61,15 @@ async def test_repeated_sign_up_returns_the_same_user(sign_up_api):
 
 @pytest.mark.parametrize(
     ("field", "value"),
-    [("termsAccepted", False), ("noticeAcknowledged", False), ("fullName", " "), ("fullName", "De\x00niz")],
+    [
+        ("termsAccepted", False),
+        ("noticeAcknowledged", False),
+        ("fullName", " "),
+        ("fullName", "\u200b\u200b"),
+        ("fullName", "\x1c\x1d"),
+        ("fullName", "Dyt."),
+        ("fullName", "De\x00niz"),
+    ],
 )
 async def test_sign_up_names_the_invalid_field(sign_up_api, field, value):
     response = await sign_up_api.post("/users", json=SIGN_UP_BODY | {field: value})

@@ -1,23 +1,11 @@
-import asyncio
-
 import pytest
-from sqlalchemy import text
 
 from kivam.appointments.booking import request_appointment
 from kivam.appointments.schemas import AppointmentCreate
 from kivam.files.cleanup import FileCleaner
 from kivam.models import Appointment, ClientRecord, SupportTicket, User, VerificationAction
 from kivam.users.deletion import erase_account
-
-BLOCKED_STATEMENT = text("SELECT FROM pg_locks WHERE NOT granted AND pg_backend_pid() = ANY(pg_blocking_pids(pid))")
-
-
-async def start_blocked_request(session, request):
-    """Return the task of `request` once it waits for a lock of `session`."""
-    task = asyncio.create_task(request)
-    while (await session.exec(BLOCKED_STATEMENT)).first() is None:
-        assert not task.done(), f"request finished without waiting for a lock: {task.result()}"
-    return task
+from tests.support.locks import start_blocked_request
 
 
 @pytest.fixture

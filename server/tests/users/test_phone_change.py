@@ -1,6 +1,8 @@
 import pytest
 
-from kivam.models import VerificationAction
+from dev.fakes.code_store import FIXED_CODE
+from kivam.models import User, VerificationAction
+from tests.support.locks import start_blocked_request
 from tests.users.phone_verification import verify_phone
 
 NEW_PHONE = "+905329998877"
@@ -81,3 +83,15 @@ async def test_old_number_has_no_account(verified_api, api, client):
     await change_phone(verified_api)
 
     assert (await verify_phone(api, client.phone, "sign_in"))["user"] is None
+
+
+async def test_sign_in_with_the_old_number_during_the_change_gets_no_session(api, database, client):
+    await api.post("/auth/code", json={"phone": client.phone})
+    request = api.post("/auth/verify", json={"phone": client.phone, "code": FIXED_CODE})
+
+    async with database.begin_transaction() as session:
+        (await session.get(User, client.id)).phone = NEW_PHONE
+        await session.flush()
+        verification = await start_blocked_request(session, request)
+
+    assert (await verification).json()["user"] is None
