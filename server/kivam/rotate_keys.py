@@ -38,6 +38,16 @@ async def rotate_column(database: Database, column: Column[Any]) -> None:
         batch = first_batch.where(row_id > rows[-1][0])
 
 
+async def rotate_file(storage: FileStorage, file_name: str) -> None:
+    try:
+        ciphertext = await storage.read_file(file_name)
+    except FileNotFoundError:
+        # A restored backup lacks a file that was replaced between its database dump and its file copy.
+        print(f"Skipped the missing file {file_name}.")
+        return
+    await storage.write_file(file_name, encrypt_bytes(decrypt_bytes(ciphertext)))
+
+
 async def rotate_pdfs(database: Database, storage: FileStorage) -> None:
     async with database.engine.begin() as connection:
         pdf_ids = (await connection.scalars(select(col(StoredPdf.id)))).all()
@@ -46,8 +56,7 @@ async def rotate_pdfs(database: Database, storage: FileStorage) -> None:
             # The lock keeps a concurrent deletion from being undone by the write.
             pdf = await session.get(StoredPdf, pdf_id, with_for_update=True)
             if pdf is not None:
-                content = decrypt_bytes(await storage.read_file(pdf.file_name))
-                await storage.write_file(pdf.file_name, encrypt_bytes(content))
+                await rotate_file(storage, pdf.file_name)
 
 
 async def rotate_keys(database: Database, storage: FileStorage) -> None:

@@ -3,7 +3,7 @@ from cryptography.fernet import Fernet
 from pydantic import SecretStr
 
 from kivam.core.encryption import configure_encryption
-from kivam.models import Appointment
+from kivam.models import Appointment, StoredPdf
 from kivam.rotate_keys import rotate_keys
 
 
@@ -40,3 +40,14 @@ async def test_pdf_is_readable_with_only_the_new_key(dietitian_api, replace_key)
     await replace_key()
 
     assert (await dietitian_api.get("/files/reports/2027-03/pdf")).content == b"%PDF-1.7 report"
+
+
+async def test_missing_file_does_not_stop_the_rotation(dietitian_api, factory, adapters, replace_key):
+    await dietitian_api.put("/files/reports/2027-02/pdf", files={"file": b"%PDF-1.7 February"})
+    [missing_pdf] = await factory.find_rows(StoredPdf)
+    await adapters.file_storage.delete_file(missing_pdf.file_name)
+    await dietitian_api.put("/files/reports/2027-03/pdf", files={"file": b"%PDF-1.7 March"})
+
+    await replace_key()
+
+    assert (await dietitian_api.get("/files/reports/2027-03/pdf")).content == b"%PDF-1.7 March"

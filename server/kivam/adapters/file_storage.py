@@ -1,3 +1,5 @@
+import asyncio
+import os
 from contextlib import suppress
 from pathlib import Path
 from typing import Protocol
@@ -28,6 +30,9 @@ class DiskFileStorage:
         try:
             async with aiofiles.open(self._directory / temporary_name, "wb") as file:
                 await file.write(content)
+                # Otherwise a power failure can leave an empty file in place of the previous content.
+                await file.flush()
+                await asyncio.to_thread(os.fsync, file.fileno())
             await aiofiles.os.replace(self._directory / temporary_name, self._directory / name)
         finally:
             await self.delete_file(temporary_name)
