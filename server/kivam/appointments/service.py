@@ -3,7 +3,7 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlmodel import col, select
+from sqlmodel import col, or_, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from kivam.appointments.effects import apply_transition
@@ -15,7 +15,15 @@ from kivam.auth.sessions import Principal
 from kivam.auth.verifications import require_verification
 from kivam.availability.service import lock_profile
 from kivam.core.errors import InvalidFieldError
-from kivam.models import ACTIVE_STATUSES, Appointment, DietitianProfile, Role, User, VerificationAction
+from kivam.models import (
+    ACTIVE_STATUSES,
+    Appointment,
+    AppointmentStatus,
+    DietitianProfile,
+    Role,
+    User,
+    VerificationAction,
+)
 
 
 async def change_status(
@@ -46,7 +54,8 @@ async def cancel_future_appointments(session: AsyncSession, *, user: User, now: 
     is_future_booking = (
         PARTY_COLUMNS[user.role] == user.id,
         col(Appointment.status).in_(ACTIVE_STATUSES),
-        col(Appointment.start) > now,
+        # Auto-decline can't run once a party is deleted, so a request that is overdue counts too.
+        or_(Appointment.start > now, Appointment.status == AppointmentStatus.PENDING),
     )
     if user.role is Role.CLIENT:
         await lock_client(session, user.id)

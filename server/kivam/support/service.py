@@ -6,10 +6,10 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 from sqlmodel.sql.expression import SelectOfScalar
 
 from kivam.core.errors import NotFoundError
+from kivam.core.locks import lock_active_user
 from kivam.core.pagination import Keyset, Page, PageQuery
 from kivam.core.schemas import Timestamp
-from kivam.files.uploads import lock_active_user
-from kivam.models import Appointment, SupportTicket, User
+from kivam.models import Appointment, SupportTicket, TicketStatus, User
 from kivam.support.schemas import TicketCreate, TicketRead
 
 NEWEST_FIRST = Keyset(
@@ -35,7 +35,12 @@ async def get_ticket(session: AsyncSession, *, user: User, ticket_id: UUID) -> S
 
 
 async def create_ticket(session: AsyncSession, *, user: User, data: TicketCreate, now: datetime) -> SupportTicket:
+    """Return the user's open ticket with the same content, if any, so that a retry adds no second one."""
     await lock_active_user(session, user)
+    values = data.model_dump(by_alias=False)
+    open_tickets = await session.exec(select_own_tickets(user).filter_by(status=TicketStatus.OPEN, **values))
+    if ticket := open_tickets.first():
+        return ticket
     if data.appointment_id is not None:
         own_appointment = select(Appointment.id).where(
             Appointment.id == data.appointment_id,
@@ -43,6 +48,6 @@ async def create_ticket(session: AsyncSession, *, user: User, data: TicketCreate
         )
         if (await session.exec(own_appointment)).first() is None:
             raise NotFoundError("appointment", data.appointment_id)
-    ticket = SupportTicket(user_id=user.id, created_at=now, **data.model_dump(by_alias=False))
+    ticket = SupportTicket(user_id=user.id, created_at=now, **values)
     session.add(ticket)
     return ticket

@@ -95,3 +95,17 @@ async def test_deletion_cancels_only_future_appointments(database, factory, clie
     statuses = [(await reload_appointment(factory, appointment)).status for appointment in appointments]
     assert statuses == ["confirmed", f"cancelled_by_{role}"]
     assert await list_notifications(factory) == [(other_party.id, "appointment_cancelled")]
+
+
+@pytest.mark.parametrize("role", ["client", "dietitian"])
+async def test_deletion_cancels_an_unanswered_request_whose_start_has_passed(
+    database, factory, client, dietitian, clock, role
+):
+    appointment = await factory.make_appointment(
+        client, dietitian, "2027-03-01 06:00", status=AppointmentStatus.PENDING
+    )
+
+    async with database.begin_transaction() as session:
+        await cancel_future_appointments(session, user=client if role == "client" else dietitian, now=clock.now)
+
+    assert (await reload_appointment(factory, appointment)).status == f"cancelled_by_{role}"

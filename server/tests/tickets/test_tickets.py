@@ -1,3 +1,4 @@
+import asyncio
 from unittest.mock import ANY
 
 import pytest
@@ -30,6 +31,21 @@ async def test_invalid_text_names_its_field(client_api, field, value):
     response = await client_api.post("/tickets", json=BODY | {field: value})
 
     assert (response.status_code, list(response.json()["fields"])) == (422, [field])
+
+
+async def test_retry_creates_no_second_ticket(client_api, factory):
+    responses = await asyncio.gather(*(client_api.post("/tickets", json=BODY) for _ in range(2)))
+
+    [ticket] = await factory.find_rows(SupportTicket)
+    assert [response.json()["id"] for response in responses] == [str(ticket.id)] * 2
+
+
+async def test_text_of_a_closed_ticket_opens_a_new_one(client_api, factory, ticket):
+    await factory.save_row(ticket.sqlmodel_update({"status": "closed"}))
+
+    response = await client_api.post("/tickets", json={"subject": ticket.subject, "message": ticket.message})
+
+    assert response.json()["status"] == "open"
 
 
 async def test_ticket_links_own_appointment(client_api, factory, client, dietitian):
