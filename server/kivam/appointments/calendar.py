@@ -10,9 +10,7 @@ from kivam.availability.schemas import BlockRead, WorkingRange
 from kivam.availability.working_hours import load_weekly_hours
 from kivam.core.clock import combine_in_istanbul
 from kivam.core.schemas import ApiModel
-from kivam.models import ACTIVE_STATUSES, Appointment, AppointmentStatus, Block, Role, User
-
-CALENDAR_STATUSES = (*ACTIVE_STATUSES, AppointmentStatus.COMPLETED, AppointmentStatus.NO_SHOW)
+from kivam.models import CALENDAR_STATUSES, Appointment, Block, Role, User
 
 APPOINTMENTS_STATEMENT = (
     BASE_STATEMENTS[Role.DIETITIAN]

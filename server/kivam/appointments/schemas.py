@@ -3,16 +3,15 @@ from enum import StrEnum
 from typing import Annotated
 from uuid import UUID, uuid4
 
-from pydantic import AfterValidator, Field
+from pydantic import Field
 
 from kivam.appointments.transitions import ActionWindow, AppointmentAction
 from kivam.core.pagination import PageQuery
 from kivam.core.people import PersonRead
-from kivam.core.schemas import ApiModel, PlainText, Timestamp
+from kivam.core.schemas import ApiModel, EmptyAsNone, PlainText, Timestamp
 from kivam.models import AppointmentStatus, Mode
 
-ShortText = Annotated[PlainText, Field(max_length=500), AfterValidator(lambda text: text or None)]
-"""Blank text becomes None."""
+ShortText = Annotated[PlainText, Field(max_length=500), EmptyAsNone]
 
 
 class FollowUpCreate(ApiModel):

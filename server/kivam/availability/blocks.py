@@ -17,14 +17,13 @@ async def add_block(session: AsyncSession, *, dietitian_id: UUID, data: BlockCre
     """Adding the same interval again only replaces its reason, so that a retry creates no duplicate."""
     check_block_interval(data, now)
     await lock_profile(session, dietitian_id)
-    reason = data.reason or None
     result = await session.exec(
         insert(Block)
-        .values(id=uuid4(), dietitian_id=dietitian_id, start=data.start, end=data.end, reason=reason)
-        .on_conflict_do_update(index_elements=["dietitian_id", "end", "start"], set_={"reason": reason})
+        .values(id=uuid4(), dietitian_id=dietitian_id, start=data.start, end=data.end, reason=data.reason)
+        .on_conflict_do_update(index_elements=["dietitian_id", "end", "start"], set_={"reason": data.reason})
         .returning(col(Block.id))
     )
-    return BlockRead(id=result.scalar_one(), start=data.start, end=data.end, reason=reason)
+    return BlockRead(id=result.scalar_one(), start=data.start, end=data.end, reason=data.reason)
 
 
 async def remove_block(session: AsyncSession, *, dietitian_id: UUID, block_id: UUID) -> None:

@@ -5,7 +5,7 @@ from uuid import UUID
 from pydantic import Field
 
 from kivam.core.people import PersonRead
-from kivam.core.schemas import ApiModel, PlainText, TimeOfDay, Timestamp
+from kivam.core.schemas import ApiModel, EmptyAsNone, PlainText, TimeOfDay, Timestamp
 
 MAX_WORKING_RANGE_COUNT = 70
 
@@ -38,7 +38,7 @@ class WeeklyHoursPreview(ApiModel):
 class BlockCreate(ApiModel):
     start: Timestamp
     end: Timestamp
-    reason: Annotated[PlainText, Field(max_length=200)] | None = None
+    reason: Annotated[PlainText, Field(max_length=200), EmptyAsNone] | None = None
 
 
 class BlockRead(ApiModel):

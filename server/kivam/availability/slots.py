@@ -17,11 +17,6 @@ class WorkingRange(NamedTuple):
     end: time
 
 
-class BusyInterval(NamedTuple):
-    start: datetime
-    end: datetime
-
-
 class Schedule(NamedTuple):
     slot_minutes: int
     buffer_minutes: int

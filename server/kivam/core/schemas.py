@@ -4,6 +4,7 @@ from datetime import UTC, date, datetime, time
 from typing import Annotated
 
 from pydantic import (
+    AfterValidator,
     AwareDatetime,
     BaseModel,
     BeforeValidator,
@@ -32,6 +33,9 @@ class ApiModel(BaseModel):
 
 PlainText = Annotated[str, StringConstraints(strip_whitespace=True, pattern=r"^[^\x00]*$")]
 """Trimmed text without NUL, which PostgreSQL rejects. Each use adds its own `max_length`."""
+
+EmptyAsNone = AfterValidator(lambda text: text or None)
+"""Follows `max_length` in the annotation of an optional text."""
 
 Timestamp = Annotated[AwareDatetime, Field(ge=datetime(2000, 1, 1, tzinfo=UTC), lt=datetime(2100, 1, 1, tzinfo=UTC))]
 CalendarDate = Annotated[date, Field(ge=date(2000, 1, 1), lt=date(2100, 1, 1))]

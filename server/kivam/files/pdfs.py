@@ -10,9 +10,9 @@ from kivam.adapters.file_storage import FileStorage
 from kivam.core.encryption import decrypt_bytes, encrypt_bytes
 from kivam.core.error_codes import ErrorCode
 from kivam.core.errors import ApiError, NotFoundError
+from kivam.core.locks import lock_active_user
 from kivam.files.cleanup import FileCleaner
 from kivam.files.storage import read_stored_file, write_stored_file
-from kivam.files.uploads import lock_active_user
 from kivam.models import Program, StoredPdf, User
 
 PDF_SIGNATURE = b"%PDF-"

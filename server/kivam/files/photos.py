@@ -4,10 +4,10 @@ from anyio import CapacityLimiter, to_thread
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from kivam.adapters.file_storage import FileStorage
+from kivam.core.locks import lock_active_user
 from kivam.files.cleanup import FileCleaner
 from kivam.files.images import encode_photo
 from kivam.files.storage import write_stored_file
-from kivam.files.uploads import lock_active_user
 from kivam.models import User
 
 PHOTO_NAME_PATTERN = r"^[0-9a-f]{32}\.jpg$"

@@ -5,9 +5,8 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 from starlette.datastructures import UploadFile
 
 from kivam.core.error_codes import ErrorCode
-from kivam.core.errors import ApiError, InvalidFieldError, NotFoundError
+from kivam.core.errors import ApiError, InvalidFieldError
 from kivam.core.middleware import MAX_UPLOAD_BYTES
-from kivam.models import User
 
 UPLOAD_OPENAPI: dict[str, Any] = {
     "requestBody": {
@@ -39,10 +38,3 @@ async def read_upload(request: Request, session: AsyncSession) -> bytes:
             ErrorCode.PAYLOAD_TOO_LARGE, f"file exceeds {MAX_UPLOAD_BYTES} bytes", fields={"file": "too_large"}
         )
     return content
-
-
-async def lock_active_user(session: AsyncSession, user: User) -> None:
-    """Reload `user` under a row lock, which serializes the user's uploads with each other and with deletion."""
-    await session.refresh(user, with_for_update={"key_share": True})
-    if user.is_deleted:
-        raise NotFoundError("user", user.id)

@@ -5,7 +5,6 @@ from fastapi import APIRouter, Query
 
 from kivam.auth.dependencies import CurrentDietitian
 from kivam.core.context import DatabaseSession
-from kivam.files.uploads import lock_active_user
 from kivam.ledger import service
 from kivam.ledger.schemas import LedgerEntryWrite, LedgerPage, LedgerQuery
 
@@ -24,8 +23,7 @@ async def save_ledger_entry(
     entry_id: UUID, data: LedgerEntryWrite, dietitian: CurrentDietitian, session: DatabaseSession
 ) -> None:
     """The app generates `entry_id`, so that a retry after a timeout adds no second entry."""
-    await lock_active_user(session, dietitian)
-    await service.save_entry(session, dietitian_id=dietitian.id, entry_id=entry_id, data=data)
+    await service.save_entry(session, dietitian=dietitian, entry_id=entry_id, data=data)
 
 
 @router.delete("/{entry_id}", status_code=204)

@@ -6,7 +6,7 @@ from pydantic import Field
 from kivam.core.months import Month
 from kivam.core.pagination import Page, PageQuery
 from kivam.core.people import PersonRead
-from kivam.core.schemas import ApiModel, CalendarDate, PlainText
+from kivam.core.schemas import ApiModel, CalendarDate, EmptyAsNone, PlainText
 from kivam.models import LedgerCategory, LedgerEntryType
 
 MAX_AMOUNT_KURUS = 10_000_000 * 100
@@ -22,7 +22,7 @@ class LedgerEntryWrite(ApiModel):
     """In kuruş."""
     date: CalendarDate
     category: LedgerCategory
-    memo: Annotated[PlainText, Field(max_length=500)] | None = None
+    memo: Annotated[PlainText, Field(max_length=500), EmptyAsNone] | None = None
 
 
 class LedgerEntryRead(ApiModel):

@@ -5,6 +5,7 @@ from sqlmodel import col, delete, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from kivam.core.errors import NotFoundError
+from kivam.core.locks import lock_active_user
 from kivam.core.months import get_month_start
 from kivam.core.pagination import Keyset
 from kivam.core.people import PersonRead
@@ -49,13 +50,14 @@ async def list_entries(session: AsyncSession, *, dietitian_id: UUID, query: Ledg
     return LedgerPage(items=[build_entry(*row) for row in page_rows], next_cursor=next_cursor, totals=totals)
 
 
-async def save_entry(session: AsyncSession, *, dietitian_id: UUID, entry_id: UUID, data: LedgerEntryWrite) -> None:
+async def save_entry(session: AsyncSession, *, dietitian: User, entry_id: UUID, data: LedgerEntryWrite) -> None:
     """Create or replace the entry. An automatic entry keeps the link to its appointment."""
-    values = data.model_dump(by_alias=False) | {"memo": data.memo or None}
+    await lock_active_user(session, dietitian)
+    values = data.model_dump(by_alias=False)
     result = await session.exec(
         insert(LedgerEntry)
-        .values(id=entry_id, dietitian_id=dietitian_id, **values)
-        .on_conflict_do_update(index_elements=["id"], set_=values, where=col(LedgerEntry.dietitian_id) == dietitian_id)
+        .values(id=entry_id, dietitian_id=dietitian.id, **values)
+        .on_conflict_do_update(index_elements=["id"], set_=values, where=col(LedgerEntry.dietitian_id) == dietitian.id)
         .returning(col(LedgerEntry.id))
     )
     if result.first() is None:

@@ -1,6 +1,6 @@
 """Importing this package registers every table."""
 
-from kivam.models.appointments import ACTIVE_STATUSES, Appointment, AppointmentStatus
+from kivam.models.appointments import ACTIVE_STATUSES, CALENDAR_STATUSES, Appointment, AppointmentStatus
 from kivam.models.auth import UserSession, Verification, VerificationAction, VerificationCode
 from kivam.models.availability import Block, WorkingHours
 from kivam.models.files import StoredPdf
@@ -17,6 +17,7 @@ from kivam.models.users import Locale, Role, User
 
 __all__ = [
     "ACTIVE_STATUSES",
+    "CALENDAR_STATUSES",
     "Appointment",
     "AppointmentStatus",
     "Block",

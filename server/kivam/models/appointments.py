@@ -24,6 +24,9 @@ class AppointmentStatus(StrEnum):
 ACTIVE_STATUSES = (AppointmentStatus.PENDING, AppointmentStatus.CONFIRMED)
 """The statuses in which an appointment occupies its slot."""
 
+CALENDAR_STATUSES = (*ACTIVE_STATUSES, AppointmentStatus.COMPLETED, AppointmentStatus.NO_SHOW)
+"""Every status but declined and cancelled."""
+
 
 class Appointment(Entity, table=True):
     __tablename__ = "appointments"

@@ -3,7 +3,7 @@ from typing import Annotated, Literal
 from pydantic import AfterValidator, Field
 
 from kivam.core.people import FullName
-from kivam.core.schemas import ApiModel, PlainText
+from kivam.core.schemas import ApiModel, EmptyAsNone, PlainText
 from kivam.models import Mode, Specialty
 
 MAX_PRICE_KURUS = 100_000 * 100
@@ -13,18 +13,13 @@ RequiredField = Literal[
 ]
 
 
-def convert_empty_to_none(text: str | None) -> str | None:
-    return text or None
-
-
 def remove_duplicates(values: list[object]) -> list[object]:
     return list(dict.fromkeys(values))
 
 
-EmptyAsNone = AfterValidator(convert_empty_to_none)
 Deduplicated = AfterValidator(remove_duplicates)
 Price = Annotated[int, Field(ge=0, le=MAX_PRICE_KURUS)]
-ShortText = Annotated[Annotated[PlainText, Field(max_length=50)] | None, EmptyAsNone]
+LocationName = Annotated[PlainText, Field(max_length=50), EmptyAsNone]
 
 
 class ProfileUpdate(ApiModel):
@@ -34,10 +29,10 @@ class ProfileUpdate(ApiModel):
     """Null keeps the current name."""
     bio: Annotated[PlainText, Field(max_length=1000)] = ""
     specialties: Annotated[list[Specialty], Deduplicated] = Field(default=[], max_length=len(Specialty))
-    city: ShortText = None
-    district: ShortText = None
-    clinic_address: Annotated[Annotated[PlainText, Field(max_length=300)] | None, EmptyAsNone] = None
-    license_no: ShortText = None
+    city: LocationName | None = None
+    district: LocationName | None = None
+    clinic_address: Annotated[PlainText, Field(max_length=300), EmptyAsNone] | None = None
+    license_no: Annotated[PlainText, Field(max_length=50), EmptyAsNone] | None = None
     modes: Annotated[list[Mode], Deduplicated] = Field(default=[], max_length=len(Mode))
     price_online: Price | None = None
     price_in_person: Price | None = None

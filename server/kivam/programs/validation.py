@@ -13,10 +13,10 @@ def validate_program(data: ProgramUpdate) -> MealsByDayIndex:
     if day_count > MAX_DAY_COUNT:
         raise InvalidFieldError("endDate", "too_many_days", f"program has {day_count} days, over {MAX_DAY_COUNT}")
     unused_indexes = set(range(day_count))
-    for position, day in enumerate(data.days):
+    for list_index, day in enumerate(data.days):
         if day.day_index not in unused_indexes:
             message = f"dayIndex {day.day_index} is repeated, or outside a program of {day_count} days"
-            raise InvalidFieldError(f"days.{position}.dayIndex", "day_index_invalid", message)
+            raise InvalidFieldError(f"days.{list_index}.dayIndex", "day_index_invalid", message)
         unused_indexes.remove(day.day_index)
     meals = {day.day_index: day.meals for day in data.days if day.meals}
     if data.status is ProgramStatus.ASSIGNED and not meals:

@@ -1,29 +1,13 @@
-from datetime import datetime
-from uuid import UUID
-
 from fastapi import APIRouter
-from pydantic import Field
 
 from kivam.auth.dependencies import CurrentPrincipal, CurrentUser
 from kivam.core.context import DatabaseSession, Now
-from kivam.core.schemas import ApiModel
 from kivam.models import Locale
 from kivam.notifications.messages import render_local_reminder
 from kivam.reminders import service
+from kivam.reminders.schemas import LocalRemindersUpdate, ReminderRead
 
 router = APIRouter(prefix="/reminders", tags=["reminders"])
-
-
-class ReminderRead(ApiModel):
-    id: UUID
-    appointment_id: UUID
-    send_at: datetime
-    title: str
-    body: str
-
-
-class LocalRemindersUpdate(ApiModel):
-    ids: list[UUID] = Field(max_length=service.MAX_LOCAL_REMINDER_COUNT)
 
 
 @router.get("")

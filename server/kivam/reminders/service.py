@@ -7,11 +7,10 @@ from sqlmodel import col, delete, insert, select, update
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from kivam.models import Appointment, NotificationKind, Reminder, ReminderKind
+from kivam.reminders.schemas import MAX_LOCAL_REMINDER_COUNT
 
 LEAD_TIMES = {ReminderKind.H24: timedelta(hours=24), ReminderKind.H1: timedelta(hours=1)}
 NOTIFICATION_KINDS = {ReminderKind.H24: NotificationKind.REMINDER_H24, ReminderKind.H1: NotificationKind.REMINDER_H1}
-# iOS keeps at most 64 scheduled notifications for an app.
-MAX_LOCAL_REMINDER_COUNT = 50
 
 INSERT_STATEMENT = insert(Reminder).execution_options(dml_strategy="raw")
 DELETE_STATEMENT = (

@@ -8,11 +8,10 @@ from kivam.appointments.queries import BASE_STATEMENTS, find_appointments
 from kivam.core.clock import combine_in_istanbul, get_istanbul_date
 from kivam.core.months import format_month
 from kivam.ledger.totals import compute_month_totals
-from kivam.models import ACTIVE_STATUSES, Appointment, AppointmentStatus, Role, User
+from kivam.models import ACTIVE_STATUSES, CALENDAR_STATUSES, Appointment, AppointmentStatus, Role, User
 from kivam.reports.schemas import DashboardRead
 
 AWAITING_OUTCOME_LIMIT = 3
-TODAY_STATUSES = (*ACTIVE_STATUSES, AppointmentStatus.COMPLETED, AppointmentStatus.NO_SHOW)
 
 IS_CONFIRMED = col(Appointment.status) == AppointmentStatus.CONFIRMED
 HAS_ENDED = col(Appointment.end) <= bindparam("current_time")
@@ -23,7 +22,7 @@ IS_OPEN_REQUEST = and_(
 
 EARLIEST_FIRST = BASE_STATEMENTS[Role.DIETITIAN].order_by(col(Appointment.start))
 TODAY_STATEMENT = EARLIEST_FIRST.where(
-    col(Appointment.status).in_(TODAY_STATUSES),
+    col(Appointment.status).in_(CALENDAR_STATUSES),
     col(Appointment.start) >= bindparam("day_start"),
     col(Appointment.start) < bindparam("day_end"),
 )

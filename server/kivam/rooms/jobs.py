@@ -104,7 +104,9 @@ async def process_room(context: AppContext, lease: RoomLease) -> None:
         else:
             await create_room(context, lease, lease.request)
     except Exception:
-        logger.exception("room_attempt_failed", appointment_id=str(lease.appointment.id), attempt=lease.attempt_count)
+        logger.exception(
+            "room_attempt_failed", appointment_id=str(lease.appointment.id), attempt_count=lease.attempt_count
+        )
         await schedule_retry(context, lease)
 
 

@@ -8,9 +8,9 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 from kivam.appointments.queries import PARTY_COLUMNS
 from kivam.appointments.service import cancel_future_appointments
 from kivam.auth.sessions import revoke_sessions
+from kivam.core.locks import lock_active_user
 from kivam.files.cleanup import FileCleaner
 from kivam.files.pdfs import delete_stored_pdfs
-from kivam.files.uploads import lock_active_user
 from kivam.models import (
     Appointment,
     ClientRecord,

@@ -10,8 +10,8 @@ from kivam.auth.tokens import compute_keyed_hash
 from kivam.auth.verifications import require_verification
 from kivam.core.error_codes import ErrorCode
 from kivam.core.errors import ApiError
+from kivam.core.locks import lock_active_user
 from kivam.core.settings import Settings
-from kivam.files.uploads import lock_active_user
 from kivam.models import User, UserSession, VerificationAction
 from kivam.profiles.service import rename_user
 from kivam.users.schemas import UserUpdate

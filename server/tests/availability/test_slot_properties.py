@@ -5,7 +5,7 @@ from hypothesis import HealthCheck, given, settings
 from hypothesis import strategies as st
 
 from kivam.availability.service import check_slot, lock_profile
-from kivam.availability.slots import BusyInterval, Schedule, WorkingRange, generate_slots
+from kivam.availability.slots import Schedule, WorkingRange, generate_slots
 from kivam.core.errors import ApiError
 from kivam.models import Block
 from tests.support.clock import INITIAL_NOW
@@ -28,7 +28,7 @@ def build_schedules(draw, max_weekday_count=7):
         slot_minutes=draw(st.sampled_from([30, 45, 60])),
         buffer_minutes=draw(st.integers(0, 30)),
         working_ranges=working_ranges,
-        busy_intervals=[BusyInterval(start, start + duration) for start, duration in busy_periods],
+        busy_intervals=[(start, start + duration) for start, duration in busy_periods],
     )
 
 
@@ -44,7 +44,8 @@ def test_slot_is_listed_exactly_when_it_overlaps_no_busy_interval_or_buffer(sche
         start
         for start in list_open_slots(schedule, now)
         if not any(
-            start < busy.end + buffer and busy.start - buffer < start + length for busy in schedule.busy_intervals
+            start < busy_end + buffer and busy_start - buffer < start + length
+            for busy_start, busy_end in schedule.busy_intervals
         )
     ]
 
