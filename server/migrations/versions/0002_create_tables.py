@@ -101,16 +101,25 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_appointments")),
     )
     op.create_index(
-        op.f("ix_appointments_client_id_start_id"), "appointments", ["client_id", "start", "id"], unique=False
+        op.f("ix_appointments_client_id_start_id"),
+        "appointments",
+        ["client_id", "start", "id"],
+        unique=False,
+        postgresql_include=["end", "status", "dietitian_id"],
     )
     op.create_index(
-        op.f("ix_appointments_dietitian_id_start_id"), "appointments", ["dietitian_id", "start", "id"], unique=False
+        op.f("ix_appointments_dietitian_id_start_id"),
+        "appointments",
+        ["dietitian_id", "start", "id"],
+        unique=False,
+        postgresql_include=["end", "status"],
     )
     op.create_index(
         op.f("ix_appointments_dietitian_id_status_start_id"),
         "appointments",
         ["dietitian_id", "status", "start", "id"],
         unique=False,
+        postgresql_include=["end", "response_deadline"],
     )
     op.create_index(
         op.f("ix_appointments_response_deadline"),
@@ -138,9 +147,15 @@ def upgrade() -> None:
         sa.ForeignKeyConstraint(["client_id"], ["users.id"], name=op.f("fk_client_records_client_id")),
         sa.ForeignKeyConstraint(["dietitian_id"], ["users.id"], name=op.f("fk_client_records_dietitian_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_client_records")),
-        sa.UniqueConstraint("dietitian_id", "client_id", name=op.f("uq_client_records_dietitian_id_client_id")),
     )
     op.create_index(op.f("ix_client_records_client_id"), "client_records", ["client_id"], unique=False)
+    op.create_index(
+        op.f("ix_client_records_dietitian_id_client_id"),
+        "client_records",
+        ["dietitian_id", "client_id"],
+        unique=True,
+        postgresql_include=["id"],
+    )
     op.create_index(
         op.f("ix_client_records_dietitian_id_client_name_id"),
         "client_records",
@@ -330,7 +345,11 @@ def upgrade() -> None:
         sa.UniqueConstraint("appointment_id", name=op.f("uq_ledger_entries_appointment_id")),
     )
     op.create_index(
-        op.f("ix_ledger_entries_dietitian_id_date_id"), "ledger_entries", ["dietitian_id", "date", "id"], unique=False
+        op.f("ix_ledger_entries_dietitian_id_date_id"),
+        "ledger_entries",
+        ["dietitian_id", "date", "id"],
+        unique=False,
+        postgresql_include=["type", "amount"],
     )
     op.create_table(
         "measurements",
@@ -688,7 +707,11 @@ def downgrade() -> None:
     op.drop_table("notes")
     op.drop_index(op.f("ix_measurements_record_id_date"), table_name="measurements")
     op.drop_table("measurements")
-    op.drop_index(op.f("ix_ledger_entries_dietitian_id_date_id"), table_name="ledger_entries")
+    op.drop_index(
+        op.f("ix_ledger_entries_dietitian_id_date_id"),
+        table_name="ledger_entries",
+        postgresql_include=["type", "amount"],
+    )
     op.drop_table("ledger_entries")
     op.drop_table("blocks")
     op.drop_index(op.f("ix_user_sessions_user_id"), table_name="user_sessions")
@@ -719,6 +742,9 @@ def downgrade() -> None:
         table_name="client_records",
         postgresql_include=["client_id", "client_search_name"],
     )
+    op.drop_index(
+        op.f("ix_client_records_dietitian_id_client_id"), table_name="client_records", postgresql_include=["id"]
+    )
     op.drop_index(op.f("ix_client_records_client_id"), table_name="client_records")
     op.drop_table("client_records")
     op.drop_index(
@@ -726,9 +752,19 @@ def downgrade() -> None:
         table_name="appointments",
         postgresql_where=sa.text("status = 'pending'"),
     )
-    op.drop_index(op.f("ix_appointments_dietitian_id_status_start_id"), table_name="appointments")
-    op.drop_index(op.f("ix_appointments_dietitian_id_start_id"), table_name="appointments")
-    op.drop_index(op.f("ix_appointments_client_id_start_id"), table_name="appointments")
+    op.drop_index(
+        op.f("ix_appointments_dietitian_id_status_start_id"),
+        table_name="appointments",
+        postgresql_include=["end", "response_deadline"],
+    )
+    op.drop_index(
+        op.f("ix_appointments_dietitian_id_start_id"), table_name="appointments", postgresql_include=["end", "status"]
+    )
+    op.drop_index(
+        op.f("ix_appointments_client_id_start_id"),
+        table_name="appointments",
+        postgresql_include=["end", "status", "dietitian_id"],
+    )
     op.drop_table("appointments")
     op.drop_index(op.f("ix_verification_codes_phone_hash"), table_name="verification_codes")
     op.drop_index(op.f("ix_verification_codes_ip_hash"), table_name="verification_codes")
