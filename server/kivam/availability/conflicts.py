@@ -1,5 +1,6 @@
 from collections.abc import Sequence
 from datetime import datetime
+from typing import NamedTuple
 from uuid import UUID
 
 from sqlalchemy import ColumnElement
@@ -13,28 +14,34 @@ from kivam.core.people import PersonRead
 from kivam.models import ACTIVE_STATUSES, Appointment, User
 
 
+class BookedTime(NamedTuple):
+    id: UUID
+    start: datetime
+    end: datetime
+    client_id: UUID
+
+
 async def find_block_conflicts(
     session: AsyncSession, *, dietitian_id: UUID, block: BlockRead, now: datetime
 ) -> list[ConflictingAppointment]:
-    rows = await find_active_appointments(
+    booked_times = await find_booked_times(
         session, col(Appointment.start) < block.end, dietitian_id=dietitian_id, ending_after=max(block.start, now)
     )
-    return [build_conflict(appointment, client) for appointment, client in rows]
+    return await build_conflicts(session, booked_times)
 
 
 async def find_hours_conflicts(
     session: AsyncSession, *, dietitian_id: UUID, ranges: Sequence[WorkingRange], now: datetime
 ) -> list[ConflictingAppointment]:
-    rows = await find_active_appointments(session, dietitian_id=dietitian_id, ending_after=now)
-    return [build_conflict(appointment, client) for appointment, client in rows if not is_covered(appointment, ranges)]
+    booked_times = await find_booked_times(session, dietitian_id=dietitian_id, ending_after=now)
+    return await build_conflicts(session, [booked for booked in booked_times if not is_covered(booked, ranges)])
 
 
-async def find_active_appointments(
+async def find_booked_times(
     session: AsyncSession, *conditions: ColumnElement[bool], dietitian_id: UUID, ending_after: datetime
-) -> Sequence[tuple[Appointment, User]]:
+) -> list[BookedTime]:
     statement = (
-        select(Appointment, User)
-        .join(User, col(User.id) == Appointment.client_id)
+        select(Appointment.id, Appointment.start, Appointment.end, Appointment.client_id)
         .where(
             Appointment.dietitian_id == dietitian_id,
             col(Appointment.status).in_(ACTIVE_STATUSES),
@@ -44,10 +51,10 @@ async def find_active_appointments(
         )
         .order_by(col(Appointment.start))
     )
-    return (await session.exec(statement)).all()
+    return [BookedTime(*row) for row in await session.exec(statement)]
 
 
-def is_covered(appointment: Appointment, ranges: Sequence[WorkingRange]) -> bool:
+def is_covered(appointment: BookedTime, ranges: Sequence[WorkingRange]) -> bool:
     """Adjacent ranges count as one."""
     day = get_istanbul_date(appointment.start)
     covered_until = appointment.start
@@ -57,10 +64,12 @@ def is_covered(appointment: Appointment, ranges: Sequence[WorkingRange]) -> bool
     return appointment.end <= covered_until
 
 
-def build_conflict(appointment: Appointment, client: User) -> ConflictingAppointment:
-    return ConflictingAppointment(
-        id=appointment.id,
-        start=appointment.start,
-        end=appointment.end,
-        client=PersonRead.model_validate(client),
-    )
+async def build_conflicts(session: AsyncSession, booked_times: Sequence[BookedTime]) -> list[ConflictingAppointment]:
+    if not booked_times:
+        return []
+    clients = await session.exec(select(User).where(col(User.id).in_({booked.client_id for booked in booked_times})))
+    clients_by_id = {client.id: PersonRead.model_validate(client) for client in clients}
+    return [
+        ConflictingAppointment(id=booked.id, start=booked.start, end=booked.end, client=clients_by_id[booked.client_id])
+        for booked in booked_times
+    ]

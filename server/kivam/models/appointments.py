@@ -31,9 +31,10 @@ CALENDAR_STATUSES = (*ACTIVE_STATUSES, AppointmentStatus.COMPLETED, AppointmentS
 class Appointment(Entity, table=True):
     __tablename__ = "appointments"
     __table_args__ = (
-        Index(None, "dietitian_id", "start", "id"),
-        Index(None, "dietitian_id", "status", "start", "id"),
-        Index(None, "client_id", "start", "id"),
+        # One user's rows are scattered over the table, so the indexes include what schedules and counts read.
+        Index(None, "dietitian_id", "start", "id", postgresql_include=["end", "status"]),
+        Index(None, "dietitian_id", "status", "start", "id", postgresql_include=["end", "response_deadline"]),
+        Index(None, "client_id", "start", "id", postgresql_include=["end", "status", "dietitian_id"]),
         Index(None, "response_deadline", postgresql_where=text("status = 'pending'")),
         ExcludeConstraint(
             ("dietitian_id", "="),

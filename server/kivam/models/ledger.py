@@ -28,7 +28,7 @@ class LedgerCategory(StrEnum):
 
 class LedgerEntry(Entity, table=True):
     __tablename__ = "ledger_entries"
-    __table_args__ = (Index(None, "dietitian_id", "date", "id"),)
+    __table_args__ = (Index(None, "dietitian_id", "date", "id", postgresql_include=["type", "amount"]),)
 
     dietitian_id: UUID = Field(foreign_key="users.id")
     type: LedgerEntryType = Field(sa_type=build_enum_type(LedgerEntryType))

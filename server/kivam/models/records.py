@@ -2,7 +2,7 @@ import datetime as dt
 from decimal import Decimal
 from uuid import UUID
 
-from sqlalchemy import Index, UniqueConstraint, func
+from sqlalchemy import Index, func
 from sqlmodel import Field
 
 from kivam.core.encryption import EncryptedText
@@ -13,7 +13,8 @@ from kivam.models.users import NAME_TYPE, User, build_search_column
 class ClientRecord(Entity, table=True):
     __tablename__ = "client_records"
     __table_args__ = (
-        UniqueConstraint("dietitian_id", "client_id"),
+        # Without `id`, the planner would look up one pair by scanning the practice in the index below.
+        Index(None, "dietitian_id", "client_id", unique=True, postgresql_include=["id"]),
         Index(None, "dietitian_id", "client_name", "id", postgresql_include=["client_id", "client_search_name"]),
     )
 
