@@ -13,7 +13,7 @@ router = APIRouter(tags=["availability"])
 
 
 @router.get("/working-hours")
-async def read_working_hours(user: CurrentDietitian, session: DatabaseSession) -> WeeklyHours:
+async def get_working_hours(user: CurrentDietitian, session: DatabaseSession) -> WeeklyHours:
     return await load_weekly_hours(session, dietitian_id=user.id)
 
 

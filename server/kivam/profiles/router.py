@@ -10,7 +10,7 @@ router = APIRouter(tags=["profiles"])
 
 
 @router.get("/profile")
-async def read_profile(user: CurrentDietitian, session: DatabaseSession) -> ProfileRead:
+async def get_profile(user: CurrentDietitian, session: DatabaseSession) -> ProfileRead:
     return await load_profile(session, user=user)
 
 

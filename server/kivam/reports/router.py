@@ -11,10 +11,10 @@ router = APIRouter(tags=["reports"])
 
 
 @router.get("/dashboard")
-async def read_dashboard(dietitian: CurrentDietitian, session: DatabaseSession, now: Now) -> DashboardRead:
+async def get_dashboard(dietitian: CurrentDietitian, session: DatabaseSession, now: Now) -> DashboardRead:
     return await build_dashboard(session, dietitian=dietitian, now=now)
 
 
 @router.get("/reports/{month}")
-async def read_report(month: Month, dietitian: CurrentDietitian, session: DatabaseSession) -> ReportRead:
+async def get_report(month: Month, dietitian: CurrentDietitian, session: DatabaseSession) -> ReportRead:
     return await build_report(session, dietitian_id=dietitian.id, month=month)

@@ -15,7 +15,7 @@ router = APIRouter(prefix="/users/me", tags=["users"])
 
 
 @router.get("")
-async def read_current_user(user: CurrentUser) -> UserRead:
+async def get_account(user: CurrentUser) -> UserRead:
     return UserRead.model_validate(user)
 
 
