@@ -19,6 +19,7 @@ from kivam.app import create_app
 from kivam.core.database import Database
 from kivam.core.logging import configure_logging
 from kivam.core.settings import Settings
+from kivam.main import UVICORN_OPTIONS
 
 
 async def serve_app(settings: Settings) -> None:
@@ -36,7 +37,7 @@ async def serve_app(settings: Settings) -> None:
     )
     if is_seeded:
         await seed_if_empty(app.state.context)
-    config = uvicorn.Config(app, host=settings.host, port=settings.port, log_config=None, access_log=False)
+    config = uvicorn.Config(app, host=settings.host, port=settings.port, **UVICORN_OPTIONS)
     print(f"Dev server: http://{settings.host}:{settings.port}", flush=True)
     await uvicorn.Server(config).serve()
 

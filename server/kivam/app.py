@@ -1,5 +1,3 @@
-from collections.abc import AsyncIterator
-from contextlib import asynccontextmanager
 from importlib.metadata import version
 
 from fastapi import FastAPI
@@ -20,6 +18,7 @@ from kivam.core.settings import Settings
 from kivam.files.router import router as files_router
 from kivam.ledger.router import router as ledger_router
 from kivam.legal.router import router as legal_router
+from kivam.lifespan import run_background_tasks
 from kivam.notifications.router import router as notifications_router
 from kivam.profiles.router import router as profiles_router
 from kivam.programs.router import router as programs_router
@@ -29,7 +28,6 @@ from kivam.reminders.router import router as reminders_router
 from kivam.reports.router import router as reports_router
 from kivam.reviews.router import router as reviews_router
 from kivam.rooms.router import router as rooms_router
-from kivam.scheduler import create_scheduler
 from kivam.search.router import router as search_router
 from kivam.support.router import router as support_router
 from kivam.users.router import router as users_router
@@ -57,22 +55,12 @@ ROUTERS = [
 ]
 
 
-@asynccontextmanager
-async def run_scheduler(app: FastAPI) -> AsyncIterator[None]:
-    context: AppContext = app.state.context
-    scheduler = create_scheduler(context)
-    scheduler.start()
-    yield
-    scheduler.shutdown()
-    await context.adapters.database.engine.dispose()
-
-
 def create_app(settings: Settings, adapters: Adapters) -> FastAPI:
     configure_encryption(settings.encryption_keys)
     app = FastAPI(
         title="Kıvam",
         version=version("kivam"),
-        lifespan=run_scheduler,
+        lifespan=run_background_tasks,
         openapi_url=None,
         generate_unique_id_function=lambda route: route.name,
         exception_handlers={HTTPException: handle_error, RequestValidationError: handle_error},

@@ -1,5 +1,7 @@
 """The production entry point: `python -m kivam.main`."""
 
+from typing import Any
+
 import uvicorn
 from fastapi import FastAPI
 
@@ -15,7 +17,13 @@ from kivam.core.database import Database
 from kivam.core.logging import configure_logging
 from kivam.core.settings import Settings
 
-MAX_SOCKET_MESSAGE_BYTES = 4096
+UVICORN_OPTIONS: dict[str, Any] = {
+    "log_config": None,
+    "access_log": False,
+    "ws_max_size": 4096,
+    # Compression state would be most of each socket's memory, and the messages are tiny.
+    "ws_per_message_deflate": False,
+}
 
 
 def create_production_app() -> FastAPI:
@@ -43,11 +51,7 @@ def main() -> None:
         host=settings.host,
         port=settings.port,
         workers=settings.worker_count,
-        log_config=None,
-        access_log=False,
-        ws_max_size=MAX_SOCKET_MESSAGE_BYTES,
-        # Compression state would be most of each socket's memory, and the messages are tiny.
-        ws_per_message_deflate=False,
+        **UVICORN_OPTIONS,
     )
 
 

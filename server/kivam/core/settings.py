@@ -39,7 +39,7 @@ class Settings(BaseSettings):
     port: int = 8000
     worker_count: int = Field(default=1, ge=1)
 
-    database_url: RequiredText
+    database_url: str = Field(pattern=r"^postgres(ql)?://")
     database_pool_size: int = Field(default=20, ge=2)
     database_pool_timeout_seconds: float = 5
     file_directory: Path

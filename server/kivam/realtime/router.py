@@ -19,7 +19,6 @@ from kivam.core.context import AppContext, Context
 from kivam.core.errors import ApiError
 from kivam.core.schemas import ApiModel
 from kivam.realtime.hub import CloseCode, EventHub, Subscription
-from kivam.realtime.lifespan import run_event_hub
 
 HANDSHAKE_TIMEOUT_SECONDS = 10
 CLOSE_TIMEOUT_SECONDS = 5
@@ -29,7 +28,7 @@ class Handshake(ApiModel):
     token: str
 
 
-router = APIRouter(tags=["realtime"], lifespan=run_event_hub)
+router = APIRouter(tags=["realtime"])
 
 
 async def open_subscription(websocket: WebSocket, context: AppContext, exit_stack: ExitStack) -> Subscription:

@@ -17,6 +17,11 @@ def test_weak_secret_is_refused(name, value):
         create_dev_settings(DATABASE_URL, **{name: value})
 
 
+def test_database_url_that_the_listener_cannot_use_is_refused():
+    with pytest.raises(ValidationError, match="database_url"):
+        create_dev_settings("postgresql+psycopg:///unused")
+
+
 def test_encryption_keys_are_comma_separated():
     keys = [Fernet.generate_key().decode() for _ in range(2)]
 

@@ -12,6 +12,7 @@ import uvicorn
 from websockets.asyncio.client import connect
 
 from dev.settings import SERVER_DIRECTORY
+from kivam.main import UVICORN_OPTIONS
 from tests.support.smtp import find_free_port
 
 WAIT_TIMEOUT_SECONDS = 60
@@ -41,7 +42,7 @@ def create_server_api(port):
 async def run_server_task(app):
     """Serve `app` with its lifespan in this event loop, and yield an HTTP client for it."""
     port = find_free_port()
-    server = uvicorn.Server(uvicorn.Config(app, port=port, log_config=None))
+    server = uvicorn.Server(uvicorn.Config(app, port=port, **UVICORN_OPTIONS))
     task = asyncio.create_task(server.serve())
     try:
         async with create_server_api(port) as server_api:

@@ -1,3 +1,5 @@
+"""What each worker runs beside its requests: the interval jobs, the event listener and the signalled jobs."""
+
 import asyncio
 from collections.abc import AsyncIterator, Awaitable, Callable
 from contextlib import asynccontextmanager
@@ -11,6 +13,7 @@ from kivam.realtime.events import WorkQueue
 from kivam.realtime.hub import EventHub
 from kivam.realtime.listener import listen_for_events
 from kivam.rooms.jobs import process_due_rooms
+from kivam.scheduler import create_scheduler
 
 logger = structlog.get_logger()
 
@@ -27,7 +30,7 @@ async def run_job_on_signal(
 
 
 @asynccontextmanager
-async def run_event_hub(app: FastAPI) -> AsyncIterator[None]:
+async def run_background_tasks(app: FastAPI) -> AsyncIterator[None]:
     context: AppContext = app.state.context
     hub = app.state.event_hub = EventHub()
     tasks = [
@@ -35,7 +38,11 @@ async def run_event_hub(app: FastAPI) -> AsyncIterator[None]:
         asyncio.create_task(run_job_on_signal(context, hub.work_signals[WorkQueue.PUSHES], send_pending_pushes)),
         asyncio.create_task(run_job_on_signal(context, hub.work_signals[WorkQueue.ROOMS], process_due_rooms)),
     ]
+    scheduler = create_scheduler(context)
+    scheduler.start()
     yield
+    scheduler.shutdown()
     for task in tasks:
         task.cancel()
     await asyncio.wait(tasks)
+    await context.adapters.database.engine.dispose()
