@@ -44,6 +44,7 @@ def create_production_app() -> FastAPI:
 
 
 def main() -> None:
+    configure_logging()
     settings = Settings()
     uvicorn.run(
         "kivam.main:create_production_app",
@@ -51,6 +52,8 @@ def main() -> None:
         host=settings.host,
         port=settings.port,
         workers=settings.worker_count,
+        # On a busy host the default of 5 seconds kills each worker during its imports, and then its replacement.
+        timeout_worker_healthcheck=60,
         **UVICORN_OPTIONS,
     )
 
