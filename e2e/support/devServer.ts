@@ -28,8 +28,22 @@ async function isHealthy(url: string) {
   return response?.ok;
 }
 
+async function copyDatabase(templateName: string, databaseUrl: string) {
+  const url = new URL(databaseUrl);
+  const name = url.pathname.slice(1);
+  url.pathname = '/postgres';
+  await promisify(execFile)('createdb', ['--maintenance-db', url.href, '--template', templateName, name]);
+}
+
+export interface DevServerOptions {
+  isSeeded: boolean;
+  startTime: string;
+  /** The name of a database whose rows the server starts with. */
+  templateDatabase?: string;
+}
+
 /** Starts the dev server on a free port. `stop` also drops its temporary database. */
-export async function startDevServer({ isSeeded, startTime }: { isSeeded: boolean; startTime: string }) {
+export async function startDevServer({ isSeeded, startTime, templateDatabase }: DevServerOptions) {
   const port = await findFreePort();
   const url = `http://127.0.0.1:${port}`;
   const env = {
@@ -40,6 +54,9 @@ export async function startDevServer({ isSeeded, startTime }: { isSeeded: boolea
     SEED: String(isSeeded),
     CLOCK_START: startTime,
   };
+  if (templateDatabase) {
+    await copyDatabase(templateDatabase, env.DATABASE_URL);
+  }
   const child = spawn('poetry', [...PYTHON_MODULE_ARGUMENTS, 'dev'], { env });
   const exitPromise = once(child, 'exit');
   let output = '';

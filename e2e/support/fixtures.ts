@@ -1,7 +1,7 @@
 import { test as base, expect, type BrowserContext, type Page } from '@playwright/test';
 import { createApi, type Api } from './api';
 import { collectConsoleErrors } from './consoleErrors';
-import { startDevServer, type DevServer } from './devServer';
+import { startDevServer, type DevServer, type DevServerOptions } from './devServer';
 import { openPreview, type OpenAppOptions } from './preview';
 
 const SERVER_START_TIMEOUT_MS = 180_000;
@@ -14,20 +14,19 @@ interface TestFixtures {
   openSecondApp(options?: OpenAppOptions): Promise<Page>;
 }
 
-interface WorkerFixtures {
-  isSeeded: boolean;
-  startTime: string;
+interface WorkerFixtures extends DevServerOptions {
   server: DevServer;
 }
 
 export const test = base.extend<TestFixtures, WorkerFixtures>({
   isSeeded: [false, { scope: 'worker', option: true }],
   startTime: ['2027-03-01T07:00:00+03:00', { scope: 'worker', option: true }],
+  templateDatabase: [undefined, { scope: 'worker', option: true }],
 
   // Each worker has its own server, because tests move its clock.
   server: [
-    async ({ isSeeded, startTime }, use) => {
-      const server = await startDevServer({ isSeeded, startTime });
+    async ({ isSeeded, startTime, templateDatabase }, use) => {
+      const server = await startDevServer({ isSeeded, startTime, templateDatabase });
       await use(server);
       await server.stop();
     },
