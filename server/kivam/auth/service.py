@@ -14,8 +14,9 @@ from kivam.core.settings import Settings
 from kivam.legal.versions import NOTICE_VERSION, TERMS_VERSION
 from kivam.models import DietitianProfile, Role, User, VerificationAction
 
+USER_STATEMENT = select(User).where(User.phone == bindparam("phone"))
 # The lock orders a sign-in with a phone change or a deletion, so that no new session escapes their revocation.
-USER_STATEMENT = select(User).where(User.phone == bindparam("phone")).with_for_update(read=True, key_share=True)
+LOCK_USER_STATEMENT = USER_STATEMENT.with_for_update(read=True, key_share=True)
 
 
 async def find_user_by_phone(session: AsyncSession, phone: str) -> User | None:
@@ -33,7 +34,7 @@ async def check_action_phone(
 
 
 async def sign_in(session: AsyncSession, settings: Settings, *, verified_phone: str, now: datetime) -> VerifyResult:
-    user = await find_user_by_phone(session, verified_phone)
+    user = (await session.exec(LOCK_USER_STATEMENT, params={"phone": verified_phone})).first()
     if user is None:
         sign_up_token = encode_token(
             settings, audience=TokenAudience.SIGN_UP, subject=verified_phone, expires_at=now + VERIFICATION_LIFETIME
@@ -60,7 +61,7 @@ async def register_user(session: AsyncSession, *, verified_phone: str, data: Use
         created_at=now,
     )
     await session.exec(insert(User).values(new_user.model_dump(exclude_none=True)).on_conflict_do_nothing())
-    user = (await session.exec(USER_STATEMENT, params={"phone": verified_phone})).one()
+    user = (await session.exec(LOCK_USER_STATEMENT, params={"phone": verified_phone})).one()
     if user.id == new_user.id and user.role is Role.DIETITIAN:
         session.add(DietitianProfile(user_id=user.id))
     return user

@@ -9,11 +9,13 @@ from kivam.profiles.catalog import DISTRICTS_BY_CITY
 from kivam.profiles.publishing import PUBLISH_REQUIREMENTS, check_profile_complete, find_missing_fields
 from kivam.profiles.schemas import ProfileRead, ProfileUpdate
 
-SELECT_PROFILE = select(DietitianProfile, exists().where(col(WorkingHours.dietitian_id) == DietitianProfile.user_id))
+PROFILE_STATEMENT = select(DietitianProfile, exists().where(col(WorkingHours.dietitian_id) == DietitianProfile.user_id))
 
 
 async def load_profile(session: AsyncSession, *, user: User) -> ProfileRead:
-    profile, has_working_hours = (await session.exec(SELECT_PROFILE.where(DietitianProfile.user_id == user.id))).one()
+    profile, has_working_hours = (
+        await session.exec(PROFILE_STATEMENT.where(DietitianProfile.user_id == user.id))
+    ).one()
     return ProfileRead(
         **profile.model_dump(include=set(ProfileRead.model_fields)),
         full_name=user.full_name,

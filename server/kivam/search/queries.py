@@ -32,7 +32,7 @@ OFFERED_PRICES = {mode: literal_column(expression, Integer) for mode, expression
 LOWEST_PRICE = literal_column(LOWEST_PRICE_SQL, Integer)
 SORT_RATING = literal_column(SORT_RATING_SQL, Numeric(2, 1))
 
-SELECT_DIETITIANS: Select[*tuple[Any, ...]] = select(
+DIETITIANS_STATEMENT: Select[*tuple[Any, ...]] = select(
     col(DietitianProfile.user_id).label("id"),
     col(User.full_name),
     col(User.photo_name),
@@ -77,7 +77,7 @@ class SortOrder:
     def __init__(self, value: ColumnElement[Any], *, key_type: Any, is_descending: bool = False) -> None:
         tie_breakers = col(DietitianProfile.rating_count), col(DietitianProfile.user_id)
         self.keyset = Keyset(value, *tie_breakers, key_type=key_type, is_descending=is_descending)
-        self.statement = SELECT_DIETITIANS.add_columns(value.label("sort_value"))
+        self.statement = DIETITIANS_STATEMENT.add_columns(value.label("sort_value"))
 
 
 RATING_ORDER = SortOrder(SORT_RATING, key_type=tuple[SortRating, SortInteger, UUID], is_descending=True)

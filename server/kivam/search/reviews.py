@@ -12,7 +12,7 @@ from kivam.search.schemas import PublicReview
 
 NEWEST_FIRST = Keyset(col(Review.created_at), col(Review.id), key_type=tuple[Timestamp, UUID], is_descending=True)
 REVIEWS_WITH_AUTHORS = select(Review, User.full_name).join(User, col(User.id) == Review.client_id)
-SELECT_VISIBLE_ID = select(DietitianProfile.user_id).where(IS_REQUESTED_DIETITIAN, IS_VISIBLE_TO_VIEWER)
+VISIBLE_ID_STATEMENT = select(DietitianProfile.user_id).where(IS_REQUESTED_DIETITIAN, IS_VISIBLE_TO_VIEWER)
 
 
 def abbreviate_name(full_name: str) -> str | None:
@@ -38,7 +38,7 @@ async def find_public_reviews(
     session: AsyncSession, *, dietitian_id: UUID, viewer_id: UUID, query: PageQuery
 ) -> Page[PublicReview]:
     parameters = {"dietitian_id": dietitian_id, "viewer_id": viewer_id}
-    if (await session.exec(SELECT_VISIBLE_ID, params=parameters)).first() is None:
+    if (await session.exec(VISIBLE_ID_STATEMENT, params=parameters)).first() is None:
         raise NotFoundError("dietitian", dietitian_id)
     statement = REVIEWS_WITH_AUTHORS.where(Review.dietitian_id == dietitian_id)
     rows = (await session.exec(NEWEST_FIRST.select_page(statement, query))).all()

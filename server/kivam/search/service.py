@@ -13,9 +13,9 @@ from kivam.core.errors import NotFoundError
 from kivam.models import DietitianProfile, Review
 from kivam.models.users import build_photo_url
 from kivam.search.queries import (
+    DIETITIANS_STATEMENT,
     IS_REQUESTED_DIETITIAN,
     IS_VISIBLE_TO_VIEWER,
-    SELECT_DIETITIANS,
     build_search_conditions,
     get_sort_order,
 )
@@ -24,7 +24,7 @@ from kivam.search.schemas import DietitianPage, DietitianQuery, DietitianRead, D
 NEXT_SLOT_COUNT = 3
 STAR_VALUES = (5, 4, 3, 2, 1)
 
-SELECT_PUBLIC_PROFILE = SELECT_DIETITIANS.add_columns(
+PUBLIC_PROFILE_STATEMENT = DIETITIANS_STATEMENT.add_columns(
     col(DietitianProfile.bio),
     select(func.json_build_array(*(func.count().filter(col(Review.stars) == stars) for stars in STAR_VALUES)))
     .where(col(Review.dietitian_id) == DietitianProfile.user_id)
@@ -73,7 +73,7 @@ async def load_public_profile(
         **build_schedule_parameters(now, now + BOOKING_HORIZON),
     }
     connection = await session.connection()
-    row = (await connection.execute(SELECT_PUBLIC_PROFILE, parameters)).first()
+    row = (await connection.execute(PUBLIC_PROFILE_STATEMENT, parameters)).first()
     if row is None:
         raise NotFoundError("dietitian", dietitian_id)
     return DietitianRead(

@@ -5,14 +5,14 @@ from sqlmodel import col, or_, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from kivam.availability.queries import build_schedule_parameters, parse_schedule
-from kivam.availability.service import SELECT_SCHEDULE
+from kivam.availability.service import SCHEDULE_STATEMENT
 from kivam.availability.slots import BOOKING_HORIZON, Schedule, generate_bookable_dates, generate_slots
 from kivam.core.errors import NotFoundError
 from kivam.models import ACTIVE_STATUSES, Appointment
 from kivam.search.queries import IS_VISIBLE_TO_VIEWER
 from kivam.search.schemas import SlotDay
 
-SELECT_VISIBLE_SCHEDULE = SELECT_SCHEDULE.where(IS_VISIBLE_TO_VIEWER)
+VISIBLE_SCHEDULE_STATEMENT = SCHEDULE_STATEMENT.where(IS_VISIBLE_TO_VIEWER)
 
 
 async def find_own_appointment_id(
@@ -34,7 +34,7 @@ async def load_visible_schedule(
         session, appointment_id=ignored_appointment_id, dietitian_id=dietitian_id, viewer_id=viewer_id
     )
     # An existing appointment can be moved after its dietitian has unpublished.
-    statement = SELECT_SCHEDULE if own_appointment_id else SELECT_VISIBLE_SCHEDULE
+    statement = SCHEDULE_STATEMENT if own_appointment_id else VISIBLE_SCHEDULE_STATEMENT
     parameters = {
         "dietitian_id": dietitian_id,
         "viewer_id": viewer_id,
