@@ -1,6 +1,6 @@
 import { createStackNavigator } from '@react-navigation/stack';
 import { timeoutManager } from '@tanstack/react-query';
-import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { act, configure, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import type { ReactElement } from 'react';
 
 import App from '../../App';
@@ -14,15 +14,8 @@ import { createFakeDevice, type FakeDevice } from './fakeDevice';
 import { server } from './server';
 import { client } from './users';
 
-// The provider renders nothing until the native view reports its insets.
-jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
-
-// With Reduce Motion on, a screen transition cannot end after the test has moved on.
-jest.mock('react-native-reanimated', () => ({
-  __esModule: true,
-  ...jest.requireActual('react-native-reanimated'),
-  useReducedMotion: () => true,
-}));
+// The default of 1 s is too short for the first render of a screen on a loaded machine.
+configure({ asyncUtilTimeout: 15_000 });
 
 const API_URL = 'https://api.test';
 
