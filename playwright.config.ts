@@ -18,6 +18,8 @@ export default defineConfig({
     baseURL: previewUrl,
     viewport: PHONES.regular.viewport,
     timezoneId: 'Europe/Istanbul',
+    // A closing sheet stays in the page while it slides out, and its text would match locators.
+    contextOptions: { reducedMotion: 'reduce' },
     actionTimeout: 30_000,
     screenshot: 'only-on-failure',
     launchOptions: { executablePath: findChromium() },

@@ -2,7 +2,7 @@ import { NavigationContainer, type InitialState } from '@react-navigation/native
 import { useEffect, useState, type ReactNode } from 'react';
 import { StatusBar, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { PaperProvider, Portal } from 'react-native-paper';
+import { PaperProvider } from 'react-native-paper';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { setApiUrl, setSessionToken } from './api/client';
@@ -10,6 +10,7 @@ import { SessionProvider, useSession } from './auth/SessionProvider';
 import { readSession, type Session } from './auth/sessionStorage';
 import { VerificationProvider } from './auth/VerificationProvider';
 import { ConfirmProvider } from './components/ConfirmProvider';
+import { SheetHost, SheetProvider } from './components/SheetProvider';
 import { SnackbarProvider } from './components/SnackbarProvider';
 import { DeviceContext } from './device/DeviceContext';
 import type { Device } from './device/types';
@@ -51,14 +52,13 @@ function AccountProviders({ initialNavigationState, children }: AccountProviders
         theme={navigationTheme}
         initialState={isNewDietitian ? ONBOARDING_STATE : restoredState}
       >
-        {/* A portal sees only the providers above its host. The outer host's sheets cover those of screens. */}
-        <Portal.Host>
+        <SheetProvider>
           <ConfirmProvider>
             <VerificationProvider>
-              <Portal.Host>{children}</Portal.Host>
+              <SheetHost>{children}</SheetHost>
             </VerificationProvider>
           </ConfirmProvider>
-        </Portal.Host>
+        </SheetProvider>
       </NavigationContainer>
     </QueryCacheProvider>
   );

@@ -1,8 +1,8 @@
+import { NavigationContainer } from '@react-navigation/native';
 import NativePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
-import { PaperProvider } from 'react-native-paper';
-import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
+import { SheetHost, SheetProvider } from '../../src/components/SheetProvider';
 import { DateTimePicker } from '../../src/device/native/DateTimePicker';
 import { i18n } from '../../src/i18n';
 
@@ -18,9 +18,11 @@ const onDismiss = jest.fn();
 
 function Providers({ children }) {
   return (
-    <SafeAreaInsetsContext value={{ top: 0, right: 0, bottom: 0, left: 0 }}>
-      <PaperProvider>{children}</PaperProvider>
-    </SafeAreaInsetsContext>
+    <NavigationContainer>
+      <SheetProvider>
+        <SheetHost>{children}</SheetHost>
+      </SheetProvider>
+    </NavigationContainer>
   );
 }
 

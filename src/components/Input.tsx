@@ -13,7 +13,7 @@ export interface InputProps extends TextInputProps {
 
 /** A themed `TextInput` without a box or label. */
 export function Input({ value, onChangeText, style, ...props }: InputProps) {
-  // Inside a Portal the new `value` arrives one commit late. Rendering the old one in between would move the caret.
+  // Inside a sheet the new `value` arrives one commit late. Rendering the old one in between would move the caret.
   const [pendingText, setPendingText] = useState<string | null>(null);
   useEffect(() => setPendingText(null), [pendingText]);
 

@@ -1,6 +1,8 @@
-import { useCallback, useRef, useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 
-/** The state of a yes-or-no sheet that callers await. Opening it again resolves the earlier call to false. */
+import { navigationRef } from '../navigation/navigationRef';
+
+/** The state of a yes-or-no sheet that callers await. Opening it again, or opening another screen, resolves to false. */
 export function usePrompt<Request>() {
   const [request, setRequest] = useState<Request | null>(null);
   const resolveRef = useRef<((isAccepted: boolean) => void) | null>(null);
@@ -17,6 +19,18 @@ export function usePrompt<Request>() {
     setRequest(null);
     resolveRef.current?.(isAccepted);
   }, []);
+
+  useEffect(() => {
+    if (!request) {
+      return;
+    }
+    const routeKey = navigationRef.getCurrentRoute()?.key;
+    return navigationRef.addListener('state', () => {
+      if (navigationRef.getCurrentRoute()?.key !== routeKey) {
+        closePrompt(false);
+      }
+    });
+  }, [request, closePrompt]);
 
   return { request, openPrompt, closePrompt };
 }
