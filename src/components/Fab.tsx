@@ -1,10 +1,10 @@
 import { StyleSheet } from 'react-native';
+import { FAB } from 'react-native-paper';
 
 import { useBottomInset } from '../hooks/useBottomInset';
 import { useIsOffline } from '../offline/connectivity';
-import { colors, layout, radius, spacing } from '../theme';
-import { Icon, type IconName } from './Icon';
-import { Touchable } from './Touchable';
+import { colors, radius, spacing } from '../theme';
+import type { IconName } from './Icon';
 
 export const FAB_SIZE = 56;
 
@@ -19,26 +19,18 @@ export function Fab({ label, onPress, icon = 'plus', requiresNetwork = false }: 
   const bottom = useBottomInset() + spacing.lg;
   const isDisabled = useIsOffline() && requiresNetwork;
   return (
-    <Touchable
-      aria-label={label}
+    <FAB
+      icon={icon}
+      accessibilityLabel={label}
+      customSize={FAB_SIZE}
       disabled={isDisabled}
       onPress={() => onPress()}
-      style={[layout.center, styles.fab, isDisabled && styles.disabled, { bottom }]}
-    >
-      <Icon name={icon} size={28} color={isDisabled ? 'textDisabled' : 'onPrimary'} />
-    </Touchable>
+      style={[styles.fab, isDisabled && styles.disabled, { bottom }]}
+    />
   );
 }
 
 const styles = StyleSheet.create({
-  fab: {
-    position: 'absolute',
-    right: spacing.screen,
-    width: FAB_SIZE,
-    height: FAB_SIZE,
-    borderRadius: radius.full,
-    backgroundColor: colors.primary,
-    boxShadow: `0 6px 16px ${colors.backdrop}`,
-  },
+  fab: { position: 'absolute', right: spacing.screen, borderRadius: radius.full },
   disabled: { backgroundColor: colors.raised },
 });

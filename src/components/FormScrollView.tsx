@@ -2,6 +2,7 @@ import { createContext, useCallback, useRef, useState, type ReactNode } from 're
 import { ScrollView, StyleSheet, View, type ScrollViewProps, type StyleProp, type ViewStyle } from 'react-native';
 
 import { spacing } from '../theme';
+import { ScrollToTopOnTabPress } from './ScrollToTopOnTabPress';
 
 /** Scrolls the nearest `FormScrollView` to a view. Its identity changes when the keyboard resizes the viewport. */
 export const ScrollIntoViewContext = createContext<((view: View) => void) | null>(null);
@@ -43,6 +44,7 @@ export function FormScrollView({ contentStyle, children, ...props }: FormScrollV
       contentContainerStyle={styles.content}
       {...props}
     >
+      <ScrollToTopOnTabPress scrollRef={scrollViewRef} />
       <View ref={contentRef} collapsable={false} style={[styles.content, contentStyle]}>
         <ScrollIntoViewContext value={scrollIntoView}>{children}</ScrollIntoViewContext>
       </View>

@@ -1,5 +1,5 @@
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
-import type { ReactElement, ReactNode, Ref } from 'react';
+import { useRef, type ReactElement, type ReactNode, type RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, FlatList, StyleSheet, type FlatListProps } from 'react-native';
 
@@ -8,6 +8,7 @@ import { colors, layout } from '../theme';
 import { Button } from './Button';
 import { QueryView } from './QueryView';
 import { useScreenContentStyle } from './Screen';
+import { ScrollToTopOnTabPress } from './ScrollToTopOnTabPress';
 import { useRefreshControl } from './useRefreshControl';
 
 interface PagedListProps<Item> extends Omit<FlatListProps<Item>, 'data'> {
@@ -15,7 +16,7 @@ interface PagedListProps<Item> extends Omit<FlatListProps<Item>, 'data'> {
   query: UseInfiniteQueryResult<{ items: Item[] }>;
   emptyState: ReactElement;
   skeleton?: ReactNode;
-  ref?: Ref<FlatList<Item>>;
+  ref?: RefObject<FlatList<Item> | null>;
 }
 
 /** A virtualized list with infinite scroll, pull to refresh and every query state, for a non-scrolling `Screen`. */
@@ -25,9 +26,12 @@ export function PagedList<Item>({
   skeleton,
   ListFooterComponent,
   contentContainerStyle,
+  ref,
   ...props
 }: PagedListProps<Item>) {
   const { t } = useTranslation();
+  const ownRef = useRef<FlatList<Item>>(null);
+  const listRef = ref ?? ownRef;
   const contentStyle = useScreenContentStyle();
   const refreshControl = useRefreshControl(query.refetch);
 
@@ -48,23 +52,27 @@ export function PagedList<Item>({
   }
 
   return (
-    <FlatList
-      data={hasErrorCode(query.error, 'not_found') ? [] : query.data?.items}
-      style={layout.fill}
-      contentContainerStyle={[styles.content, contentStyle, contentContainerStyle]}
-      indicatorStyle="white"
-      keyboardShouldPersistTaps="handled"
-      refreshControl={refreshControl}
-      onEndReached={loadNextPage}
-      onEndReachedThreshold={1}
-      ListEmptyComponent={
-        <QueryView query={query} skeleton={skeleton}>
-          {() => emptyState}
-        </QueryView>
-      }
-      ListFooterComponent={renderFooter()}
-      {...props}
-    />
+    <>
+      <ScrollToTopOnTabPress scrollRef={listRef} />
+      <FlatList
+        ref={listRef}
+        data={hasErrorCode(query.error, 'not_found') ? [] : query.data?.items}
+        style={layout.fill}
+        contentContainerStyle={[styles.content, contentStyle, contentContainerStyle]}
+        indicatorStyle="white"
+        keyboardShouldPersistTaps="handled"
+        refreshControl={refreshControl}
+        onEndReached={loadNextPage}
+        onEndReachedThreshold={1}
+        ListEmptyComponent={
+          <QueryView query={query} skeleton={skeleton}>
+            {() => emptyState}
+          </QueryView>
+        }
+        ListFooterComponent={renderFooter()}
+        {...props}
+      />
+    </>
   );
 }
 

@@ -1,14 +1,13 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, { useAnimatedStyle, withSpring, withTiming } from 'react-native-reanimated';
 
-import { Icon, Text, Touchable } from '../components';
 import { useDevice } from '../device/DeviceContext';
 import { useTabBarOffset } from '../hooks/useBottomInset';
 import { useIsNarrowWindow } from '../hooks/useIsNarrowWindow';
-import { colors, layout, radius, sizes, spacing } from '../theme';
-import { TABS } from './tabs';
+import { colors, radius, sizes, spacing } from '../theme';
+import { TabBarScrim } from './TabBarScrim';
+import { TabButton } from './TabButton';
 import type { TabName } from './types';
 
 const BAR_PADDING = 6;
@@ -16,7 +15,6 @@ const SLIDE_DURATION_MS = 200;
 const INDICATOR_SPRING = { duration: 280, dampingRatio: 0.85 };
 
 export function CapsuleTabBar({ state, navigation, tabNames }: BottomTabBarProps & { tabNames: TabName[] }) {
-  const { t } = useTranslation();
   const { BlurView } = useDevice();
   const bottom = useTabBarOffset();
   const windowWidth = useWindowDimensions().width;
@@ -41,48 +39,33 @@ export function CapsuleTabBar({ state, navigation, tabNames }: BottomTabBarProps
   }
 
   return (
-    <Animated.View
-      role="tablist"
-      aria-hidden={isDetailOpen}
-      style={[styles.bar, { bottom, width: barWidth }, barStyle]}
-    >
-      {Platform.OS === 'ios' && <BlurView style={StyleSheet.absoluteFill} />}
-      <View style={[StyleSheet.absoluteFill, styles.tint]} />
-      <Animated.View style={[styles.indicator, { width: tabWidth }, indicatorStyle]} />
-      {tabNames.map((name, index) => {
-        const label = t(`common.tabs.${name}`);
-        const isSelected = index === state.index;
-        const color = isSelected ? 'primary' : 'textBody';
-        return (
-          <Touchable
-            key={name}
-            role="tab"
-            aria-label={label}
-            aria-selected={isSelected}
-            onPress={() => selectTab(name, index)}
-            style={[layout.center, styles.tab, { width: tabWidth }]}
-          >
-            <Icon name={TABS[name].icon} size={24} color={color} />
-            <Text
-              variant="badge"
-              color={color}
-              numberOfLines={1}
-              allowFontScaling={false}
-              style={isNarrow ? styles.narrowLabel : styles.label}
-            >
-              {label}
-            </Text>
-          </Touchable>
-        );
-      })}
-    </Animated.View>
+    <View aria-hidden={isDetailOpen} style={[styles.container, isDetailOpen && styles.hidden]}>
+      <Animated.View style={[styles.slidingArea, { paddingBottom: bottom }, barStyle]}>
+        <TabBarScrim />
+        <View role="tablist" style={[styles.bar, { width: barWidth }]}>
+          {Platform.OS === 'ios' && <BlurView style={StyleSheet.absoluteFill} />}
+          <View style={[StyleSheet.absoluteFill, styles.tint]} />
+          <Animated.View style={[styles.indicator, { width: tabWidth }, indicatorStyle]} />
+          {tabNames.map((name, index) => (
+            <TabButton
+              key={name}
+              name={name}
+              width={tabWidth}
+              isSelected={index === state.index}
+              onPress={() => selectTab(name, index)}
+            />
+          ))}
+        </View>
+      </Animated.View>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  container: { position: 'absolute', right: 0, bottom: 0, left: 0, overflow: 'hidden' },
+  hidden: { pointerEvents: 'none' },
+  slidingArea: { alignItems: 'center' },
   bar: {
-    position: 'absolute',
-    alignSelf: 'center',
     flexDirection: 'row',
     height: sizes.tabBar,
     padding: BAR_PADDING,
@@ -103,7 +86,4 @@ const styles = StyleSheet.create({
     borderRadius: radius.full,
     backgroundColor: colors.tabIndicator,
   },
-  tab: { gap: 2 },
-  label: { fontSize: 11 },
-  narrowLabel: { fontSize: 10, letterSpacing: -0.2 },
 });

@@ -16,17 +16,27 @@ export function TabStack({ name }: { name: TabName }) {
   return (
     <Stack.Navigator screenOptions={useStackOptions()}>
       <Stack.Screen name={name} getComponent={TABS[name].getComponent} layout={renderTabScreen} />
+      {/* Without `getId`, a notification would swap the subject of the open screen and keep that screen's state. */}
       <Stack.Screen
         name="AppointmentDetail"
+        getId={({ params }) => params.appointmentId}
         getComponent={() => require('../screens/AppointmentDetailScreen').default}
       />
       <Stack.Screen name="VideoRoom" getComponent={() => require('../screens/VideoRoomScreen').default} />
       <Stack.Screen name="Inbox" getComponent={() => require('../screens/InboxScreen').default} />
-      <Stack.Screen name="Program" getComponent={() => require('../screens/ProgramScreen').default} />
+      <Stack.Screen
+        name="Program"
+        getId={({ params }) => params.programId}
+        getComponent={() => require('../screens/ProgramScreen').default}
+      />
       <Stack.Screen name="PdfPreview" getComponent={() => require('../screens/PdfPreviewScreen').default} />
       <Stack.Screen name="Support" getComponent={() => require('../screens/SupportScreen').default} />
       <Stack.Screen name="NewTicket" getComponent={() => require('../screens/NewTicketScreen').default} />
-      <Stack.Screen name="Ticket" getComponent={() => require('../screens/TicketScreen').default} />
+      <Stack.Screen
+        name="Ticket"
+        getId={({ params }) => params.ticketId}
+        getComponent={() => require('../screens/TicketScreen').default}
+      />
       <Stack.Screen name="EditAccount" getComponent={() => require('../screens/EditAccountScreen').default} />
       <Stack.Screen name="ChangePhone" getComponent={() => require('../screens/ChangePhoneScreen').default} />
       <Stack.Screen name="DeleteAccount" getComponent={() => require('../screens/DeleteAccountScreen').default} />
