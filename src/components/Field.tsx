@@ -1,6 +1,7 @@
 import { useContext, useEffect, useEffectEvent, useRef, type ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { colors, layout, radius, sizes, spacing, typography } from '../theme';
 import { ScrollIntoViewContext } from './FormScrollView';
 import { Text } from './Text';
@@ -25,6 +26,7 @@ export function Field({ label, hint, counter, error, scrollRequestId, isFocused,
   const viewRef = useRef<View>(null);
   const scrollIntoView = useContext(ScrollIntoViewContext);
   const scrollToField = useEffectEvent(() => viewRef.current && scrollIntoView?.(viewRef.current));
+  useAnnouncement(error && label ? `${label}: ${error}` : error);
 
   useEffect(() => {
     if (scrollRequestId) {

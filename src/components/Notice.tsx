@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { layout, radius, spacing, toneTextColors, tones, type Tone } from '../theme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -14,10 +15,11 @@ interface NoticeProps {
 
 /** An inline message. The default tone is for a failed request. */
 export function Notice({ message, tone = 'danger', icon }: NoticeProps) {
+  const isError = tone === 'danger';
+  useAnnouncement(isError ? message : null);
   if (!message) {
     return null;
   }
-  const isError = tone === 'danger';
   return (
     <View style={[styles.line, styles.box, { backgroundColor: tones[tone].surface, borderColor: tones[tone].border }]}>
       <Icon name={icon ?? (isError ? 'alert-circle-outline' : 'information-outline')} color={toneTextColors[tone]} />

@@ -1,6 +1,8 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { useIsOffline } from '../offline/connectivity';
 import { layout, radius, spacing, tones } from '../theme';
 import { Icon } from './Icon';
@@ -8,11 +10,14 @@ import { Text } from './Text';
 
 export function OfflineBanner() {
   const { t } = useTranslation();
-  if (!useIsOffline()) {
+  const isOffline = useIsOffline();
+  const isScreenFocused = useIsFocused();
+  useAnnouncement(isOffline && isScreenFocused ? t('common.offline.title') : null);
+  if (!isOffline) {
     return null;
   }
   return (
-    <View role="status" aria-live="polite" style={[layout.rowTight, styles.banner]}>
+    <View role="status" style={[layout.rowTight, styles.banner]}>
       <Icon name="cloud-off-outline" size={18} color="warning" />
       <Text variant="label" color="warning">
         {t('common.offline.title')}

@@ -1,5 +1,6 @@
 import { getIn, setIn, useFormik, type FormikErrors, type FormikValues } from 'formik';
 import { useRef, useState } from 'react';
+import { Keyboard } from 'react-native';
 import type { ZodType } from 'zod';
 
 import { getErrorMessage, getFieldErrors } from '../api/errorMessages';
@@ -41,6 +42,8 @@ export function useForm<Values extends FormikValues, Output>({
         {},
       ),
     async onSubmit(values, { setFieldError }) {
+      // Android reports only a change of the keyboard's visibility, so the next screen would not make room for it.
+      Keyboard.dismiss();
       try {
         await onSubmit(schema.parse(values));
       } catch (error) {
