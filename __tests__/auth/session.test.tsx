@@ -16,6 +16,7 @@ import {
 } from '../support';
 
 const DRAFT_KEY = `kivam.account.${client.id}.draft`;
+const CACHE_KEY = `kivam.account.${client.id}.queryCache`;
 
 function SignOutButton() {
   return <Button label="Sign out" onPress={useSession().signOut} />;
@@ -95,6 +96,15 @@ test("an expired session keeps the account's drafts", async () => {
   await requestWithRejectedToken();
 
   expect(device.storedItems.get(DRAFT_KEY)).toBe('text');
+});
+
+test("an expired session erases the account's query cache", async () => {
+  const { device } = await renderScreen('Account');
+  device.storedItems.set(CACHE_KEY, 'rows');
+
+  await requestWithRejectedToken();
+
+  expect(device.storedItems.get(CACHE_KEY)).toBeUndefined();
 });
 
 test('a 401 for an earlier token leaves the current session open', async () => {

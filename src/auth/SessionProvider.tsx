@@ -15,7 +15,7 @@ interface SessionState {
 }
 
 interface SessionContextValue extends SessionState {
-  /** Erased at sign-out, and kept when the session expires. */
+  /** Erased at sign-out, and loses only its query cache when the server ends the session. */
   accountStorage: AccountStorage;
   startSession(session: Session, origin: 'signIn' | 'signUp'): Promise<void>;
   updateUser(user: User): Promise<void>;
@@ -63,10 +63,10 @@ export function SessionProvider({ initialSession, children }: SessionProviderPro
       subscribeToApiErrors((error, requestToken) => {
         if (error.code === 'unauthenticated' && requestToken === currentTokenRef.current) {
           replaceState({ session: null, origin: 'expiry' });
-          void deleteSession(device);
+          void Promise.allSettled([deleteSession(device), accountStorage.eraseQueryCache()]);
         }
       }),
-    [device, replaceState],
+    [device, accountStorage, replaceState],
   );
 
   const updateUser = useCallback(

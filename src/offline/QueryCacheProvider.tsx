@@ -3,6 +3,7 @@ import { QueryClient } from '@tanstack/react-query';
 import { PersistQueryClientProvider, type PersistQueryClientProviderProps } from '@tanstack/react-query-persist-client';
 import { useState, type ReactNode } from 'react';
 
+import { storageKeys } from '../constants/storageKeys';
 import type { KeyValueStorage } from '../device/types';
 import { CACHE_MAX_AGE_MS, serializeQueryCache } from './serializeQueryCache';
 
@@ -25,7 +26,7 @@ function createProviderProps(storage: KeyValueStorage): PersistQueryClientProvid
       },
     }),
     persistOptions: {
-      persister: createAsyncStoragePersister({ storage, key: 'queryCache', serialize: serializeQueryCache }),
+      persister: createAsyncStoragePersister({ storage, key: storageKeys.queryCache, serialize: serializeQueryCache }),
       maxAge: CACHE_MAX_AGE_MS,
       buster: CACHE_VERSION,
       dehydrateOptions: {
