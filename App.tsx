@@ -1,5 +1,6 @@
 import { AppProviders, type AppProps } from './src/AppProviders';
 import { useSession } from './src/auth';
+import { LanguageSync } from './src/i18n/LanguageSync';
 import { RootNavigator } from './src/navigation/RootNavigator';
 import { NoteDraftSync } from './src/offline/NoteDraftSync';
 import { LiveUpdates } from './src/realtime/LiveUpdates';
@@ -9,6 +10,7 @@ function BackgroundSync() {
   return (
     <>
       {role && <LiveUpdates />}
+      {role && <LanguageSync />}
       {role === 'dietitian' && <NoteDraftSync />}
     </>
   );

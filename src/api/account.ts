@@ -13,7 +13,7 @@ export function useUpdateAccount() {
     mutationFn: (body: Schema<'UserUpdate'>) => api.patch('/users/me', { body }),
     async onSuccess(user) {
       await updateUser(user);
-      void invalidate('profile', 'dietitians', 'programs', 'notifications');
+      void invalidate('profile', 'dietitians', 'programs', 'notifications', 'reminders');
     },
   });
 }

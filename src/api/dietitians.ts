@@ -1,17 +1,14 @@
-import { useMutation, useQuery } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 
-import { api, queryRoots, useInvalidateQueries, usePagedQuery, type QueryParameters, type Schema } from '.';
-import { useIsOffline } from '../offline/connectivity';
+import { api, queryRoots, usePagedQuery, type QueryParameters } from '.';
 
 export type DietitianSearch = Omit<NonNullable<QueryParameters<'/dietitians'>>, 'cursor' | 'limit'>;
 
 export function useDietitianSearch(search: DietitianSearch) {
-  const isOffline = useIsOffline();
   return usePagedQuery({
     queryKey: [...queryRoots.dietitians, 'search', search],
     fetchPage: (cursor, signal) => api.get('/dietitians', { query: { ...search, cursor }, signal }),
-    // Offline, the previous filters' results would stay on screen indefinitely.
-    keepsPreviousData: !isOffline,
+    keepsPreviousData: true,
   });
 }
 
@@ -39,16 +36,5 @@ export function useSlots(dietitianId: string, ignoredAppointmentId?: string) {
         query: { ignoredAppointmentId },
         signal,
       }),
-  });
-}
-
-export function useBookAppointment() {
-  const invalidate = useInvalidateQueries();
-  return useMutation({
-    mutationFn: (body: Schema<'AppointmentCreate'>) => api.post('/appointments', { body }),
-    // A refusal also means that the slots or the profile on screen are out of date.
-    onSettled() {
-      void invalidate('appointments', 'slots', 'dietitians');
-    },
   });
 }

@@ -8,6 +8,7 @@ import {
 import { useCallback } from 'react';
 
 import { queryRoots, type QueryRoot } from '../constants/queryRoots';
+import { useIsOffline } from '../offline/connectivity';
 
 export interface Page {
   items: unknown[];
@@ -18,7 +19,7 @@ interface PagedQueryOptions<P extends Page> {
   queryKey: QueryKey;
   fetchPage(cursor: string | undefined, signal: AbortSignal): Promise<P>;
   enabled?: boolean;
-  /** Shows the previous key's items while a new key loads. */
+  /** Shows the previous key's items while a new key loads. Offline nothing loads, so they are not shown. */
   keepsPreviousData?: boolean;
 }
 
@@ -33,6 +34,7 @@ export function usePagedQuery<P extends Page>({
   enabled,
   keepsPreviousData,
 }: PagedQueryOptions<P>) {
+  const isOffline = useIsOffline();
   return useInfiniteQuery<P, Error, P, QueryKey, string | null>({
     queryKey,
     queryFn: ({ pageParam, signal }) => fetchPage(pageParam ?? undefined, signal),
@@ -40,7 +42,7 @@ export function usePagedQuery<P extends Page>({
     getNextPageParam: (page) => page.nextCursor,
     select: mergePages,
     enabled,
-    placeholderData: keepsPreviousData ? keepPreviousData : undefined,
+    placeholderData: keepsPreviousData && !isOffline ? keepPreviousData : undefined,
   });
 }
 
