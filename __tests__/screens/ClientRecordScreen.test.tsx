@@ -9,11 +9,11 @@ import {
   renderScreen,
   server,
 } from '../support';
+import { pressButton } from '../support/controls';
 import { mockRecord, record, RECORD_PATH } from '../support/records';
 
 const MEASUREMENTS_PATH = `${RECORD_PATH}/measurements`;
 
-const pressButton = async (name) => userEvent.press(await screen.findByRole('button', { name }));
 const getField = (name) => screen.getByLabelText(name, { exact: true });
 
 async function renderRecord(changes = {}) {

@@ -45,7 +45,7 @@ test('searches on the server', async () => {
   await userEvent.paste(screen.getByLabelText('Search clients'), 'can ');
 
   expect(await screen.findByText('No clients match')).toBeOnTheScreen();
-  expect(server.history.get.at(-1).params).toEqual({ nameQuery: 'can' });
+  expect(server.history.get.at(-1).params).toEqual({ nameQuery: 'can', limit: 100 });
 });
 
 test('searches the cached list while offline', async () => {
@@ -56,4 +56,29 @@ test('searches the cached list while offline', async () => {
 
   await waitFor(() => expect(screen.queryAllByText('Deniz Yılmaz')).toHaveLength(0));
   expect(screen.getByText('İpek Işık')).toBeOnTheScreen();
+});
+
+test('finds a client of a later page offline, without the list having been scrolled', async () => {
+  const firstPage = Array.from({ length: 100 }, (_, index) => ({ ...deniz, id: `record-a${index}` }));
+  server
+    .onGet('/records')
+    .reply(({ params }) => [200, params.cursor ? createPage([ipek]) : createPage(firstPage, 'next')]);
+  const { device } = await renderScreen('Clients', { user: dietitian });
+  await waitFor(() => expect(server.history.get.map(({ params }) => params?.cursor)).toContain('next'));
+  await act(async () => device.setConnected(false));
+
+  await userEvent.paste(screen.getByLabelText('Search clients'), 'isik');
+
+  expect(await screen.findByText('İpek Işık')).toBeOnTheScreen();
+});
+
+test('says that an offline search covers only the loaded clients', async () => {
+  server.onGet('/records').reply(({ params }) => (params.cursor ? [500] : [200, createPage([deniz], 'next')]));
+  const { device } = await renderScreen('Clients', { user: dietitian });
+  await screen.findByText('Deniz Yılmaz');
+  await act(async () => device.setConnected(false));
+
+  await userEvent.paste(screen.getByLabelText('Search clients'), 'isik');
+
+  expect(await screen.findByText(/only the clients loaded on this phone/)).toBeOnTheScreen();
 });

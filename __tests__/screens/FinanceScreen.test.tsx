@@ -1,6 +1,15 @@
-import { screen, userEvent, within } from '@testing-library/react-native';
+import { act, screen, userEvent, within } from '@testing-library/react-native';
 
-import { createErrorBody, createFakeDevice, createPage, dietitian, renderScreen, server } from '../support';
+import {
+  createErrorBody,
+  createFakeDevice,
+  createPage,
+  dietitian,
+  renderScreen,
+  server,
+  setServerTime,
+} from '../support';
+import { pressButton, pressControl } from '../support/controls';
 
 const ENTRY_URL = /^\/ledger-entries\/.+/;
 
@@ -30,20 +39,16 @@ function serveReport(month, changes = {}) {
   server.onGet(`/reports/${month}`).reply(200, { ...report, ...changes });
 }
 
-async function pressControl(name, role = 'button') {
-  await userEvent.press(await screen.findByRole(role, { name }));
-}
-
 async function submitRent(amount) {
   await renderScreen('Finance', { user: dietitian });
-  await pressControl('Add entry');
+  await pressButton('Add entry');
   await userEvent.paste(screen.getByLabelText('Amount'), amount);
-  await pressControl('Rent', 'radio');
-  await pressControl('Save');
+  await pressControl('radio', 'Rent');
+  await pressButton('Save');
 }
 
 describe('accounting', () => {
-  it('saves a typed amount in kuruş, dated today', async () => {
+  test('saves a typed amount in kuruş, dated today', async () => {
     serveEntries([]);
     server.onPut(ENTRY_URL).reply(204);
 
@@ -55,7 +60,7 @@ describe('accounting', () => {
     ]);
   });
 
-  it.each([
+  test.each([
     ['1.25.0', /1,250\.50/],
     ['10.000.000,01', 'The amount can be at most ₺10,000,000.'],
   ])('names what is wrong with the amount %s', async (amount, expectedMessage) => {
@@ -66,25 +71,50 @@ describe('accounting', () => {
     expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
   });
 
-  it('retries a failed save with the same id and values', async () => {
+  test('retries a failed save with the same id and values', async () => {
     serveEntries([]);
     server.onPut(ENTRY_URL).replyOnce(500, createErrorBody('internal_error')).onPut(ENTRY_URL).reply(204);
     await submitRent('900');
     await screen.findByRole('alert');
 
-    await pressControl('Save');
+    await pressButton('Save');
 
     await screen.findByText('Saved');
     const [firstRequest, secondRequest] = server.history.put.map(({ url, data }) => ({ url, data }));
     expect(secondRequest).toEqual(firstRequest);
   });
 
-  it('deletes an entry after a confirmation', async () => {
+  test.each([
+    ['Other', ['Other']],
+    ['Rent', []],
+  ])('switching the type with the category %s leaves %j selected', async (category, expectedCategories) => {
+    serveEntries([]);
+    await renderScreen('Finance', { user: dietitian });
+    await pressButton('Add entry');
+    await pressControl('radio', category);
+
+    await pressControl('radio', 'Income');
+
+    const selectedLabels = screen.getAllByRole('radio', { checked: true }).map(({ props }) => props.accessibilityLabel);
+    expect(selectedLabels).toEqual(['Income', ...expectedCategories]);
+  });
+
+  test('follows the current month when it changes', async () => {
+    serveEntries([]);
+    await renderScreen('Finance', { user: dietitian });
+    await screen.findByText('No entries this month');
+
+    await act(async () => setServerTime('2027-04-01T00:01:00+03:00'));
+
+    expect(screen.getByRole('heading', { name: 'April 2027' })).toBeOnTheScreen();
+  });
+
+  test('deletes an entry after a confirmation', async () => {
     serveEntries([sessionEntry]);
     server.onDelete(ENTRY_URL).reply(204);
     await renderScreen('Finance', { user: dietitian });
-    await pressControl(/^Deniz Yılmaz/);
-    await pressControl('Delete');
+    await pressButton(/^Deniz Yılmaz/);
+    await pressButton('Delete');
 
     await userEvent.press(within(screen.getByLabelText('Delete this entry?')).getByRole('button', { name: 'Delete' }));
 
@@ -92,7 +122,7 @@ describe('accounting', () => {
     expect(server.history.delete.map(({ url }) => url)).toEqual(['/ledger-entries/entry-1']);
   });
 
-  it('names the entry of a deleted client "Deleted user"', async () => {
+  test('names the entry of a deleted client "Deleted user"', async () => {
     serveEntries([{ ...sessionEntry, client: { ...sessionEntry.client, fullName: '', isDeleted: true } }]);
 
     await renderScreen('Finance', { user: dietitian });
@@ -100,17 +130,17 @@ describe('accounting', () => {
     expect(await screen.findByRole('button', { name: 'Deleted user, Session, Income, ₺800' })).toBeOnTheScreen();
   });
 
-  it('lists the previous month on request', async () => {
+  test('lists the previous month on request', async () => {
     serveEntries([{ ...sessionEntry, date: '2027-02-26' }]);
     await renderScreen('Finance', { user: dietitian });
     await screen.findByText('No entries this month');
 
-    await pressControl('Previous month');
+    await pressButton('Previous month');
 
     expect(await screen.findByRole('button', { name: /^Deniz Yılmaz/ })).toBeOnTheScreen();
   });
 
-  it('disables adding while offline', async () => {
+  test('disables adding while offline', async () => {
     await renderScreen('Finance', { user: dietitian, device: createFakeDevice({ isConnected: false }) });
 
     expect(await screen.findByRole('button', { name: 'Add entry' })).toBeDisabled();
@@ -123,15 +153,25 @@ describe('reports', () => {
     serveReport('2027-03');
     serveReport('2027-02', { noShowRate: 0.25, statusCounts: [{ status: 'no_show', count: 1 }] });
     await renderScreen('Finance', { user: dietitian });
-    await pressControl('Reports', 'tab');
+    await pressControl('tab', 'Reports');
   });
 
-  it('shows a dash as the no-show rate of a month without outcomes', async () => {
+  test('shows a dash as the no-show rate of a month without outcomes', async () => {
     expect(await screen.findByLabelText('No-show rate, –')).toBeOnTheScreen();
   });
 
-  it('shows the month that is tapped in the chart', async () => {
-    await pressControl(/^February 2027/, 'radio');
+  test('does not export cached totals while they are being refetched', async () => {
+    await screen.findByLabelText('Net, ₺800');
+    await pressControl('tab', 'Accounting');
+    server.onGet('/reports/2027-03').reply(() => new Promise(() => undefined));
+
+    await pressControl('tab', 'Reports');
+
+    expect(screen.getByRole('button', { name: 'Export as PDF' })).toBeDisabled();
+  });
+
+  test('shows the month that is tapped in the chart', async () => {
+    await pressControl('radio', /^February 2027/);
 
     expect(await screen.findByLabelText('No-show rate, 25%')).toBeOnTheScreen();
     expect(screen.getByLabelText('Net, ₺500')).toBeOnTheScreen();

@@ -48,6 +48,16 @@ test('a retry reuses the id', async () => {
   expect(secondBody).toEqual(firstBody);
 });
 
+test('an earlier attempt that was booked with other values is opened', async () => {
+  server.onPost(BOOKING_URL).reply(409, createErrorBody('id_conflict'));
+  await renderFollowUp();
+
+  await bookSlot();
+
+  await screen.findByText(/Your first choice had already been booked/);
+  await waitFor(() => expect(getCurrentRoute().name).toBe('AppointmentDetail'));
+});
+
 test('a profile without a mode leads to its editor', async () => {
   await renderFollowUp([]);
 

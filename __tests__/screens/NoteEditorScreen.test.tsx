@@ -1,9 +1,10 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { createFakeDevice, dietitian, getCurrentRoute, renderScreen, server } from '../support';
+import { pressButton } from '../support/controls';
+import { deferReply } from '../support/deferredReply';
 import { mockRecord, note, record, RECORD_PATH } from '../support/records';
 
-const pressButton = async (name) => userEvent.press(await screen.findByRole('button', { name }));
 const enterText = async (text) => userEvent.paste(await screen.findByLabelText('Note'), text);
 
 function renderEditor(noteId?, device = createFakeDevice()) {
@@ -84,6 +85,19 @@ test('deletes a note after confirmation', async () => {
 
   await waitFor(() => expect(getCurrentRoute().name).toBe('Account'));
   expect(server.history.delete).toHaveLength(1);
+});
+
+test('stays on the record when a deletion ends after the editor was left', async () => {
+  const sendReply = deferReply(server.onDelete(`${RECORD_PATH}/notes/${note.id}`));
+  await renderTimeline();
+  await pressButton(/First visit/);
+  await pressButton('Delete note');
+  await pressButton('Delete');
+  await pressButton('Back');
+
+  await sendReply(204);
+
+  expect(getCurrentRoute().name).toBe('ClientRecord');
 });
 
 test('says so when the note no longer exists', async () => {

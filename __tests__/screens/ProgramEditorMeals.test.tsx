@@ -1,12 +1,12 @@
 import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 
 import { pickDateTime, server } from '../support';
+import { pressButton } from '../support/controls';
 import {
   acceptSaves,
   getItemsField,
   openEditor,
   openNewProgram,
-  pressButton,
   saveDraftMeals,
   typeItems,
 } from '../support/programEditor';

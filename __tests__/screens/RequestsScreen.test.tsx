@@ -1,4 +1,4 @@
-import { act, screen, userEvent } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import {
   createErrorBody,
@@ -10,8 +10,7 @@ import {
   setServerTime,
 } from '../support';
 import { APPOINTMENT_URL, createConfirmedSession, createRequest } from '../support/appointments';
-
-const pressButton = async (name) => userEvent.press(await screen.findByRole('button', { name }));
+import { pressButton } from '../support/controls';
 
 /** The list holds one request at first, and none on a refetch. */
 async function renderRequests() {

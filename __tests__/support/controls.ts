@@ -3,3 +3,5 @@ import { screen, userEvent } from '@testing-library/react-native';
 export async function pressControl(role, name) {
   await userEvent.press(await screen.findByRole(role, { name }));
 }
+
+export const pressButton = (name) => pressControl('button', name);

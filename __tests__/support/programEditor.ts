@@ -1,12 +1,12 @@
-import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { dietitian, getRequestBodies, renderScreen, server } from '.';
+import { pressButton } from './controls';
 import { createProgram } from './programs';
 
 export const PROGRAM_URL = '/programs/program-1';
 export const SAVED_AT = '2027-03-01T07:01:00+03:00';
 
-export const pressButton = async (name) => userEvent.press(await screen.findByRole('button', { name }));
 export const getItemsField = (mealName) => screen.getByLabelText(`${mealName} items`);
 export const typeItems = (mealName, text) => fireEvent.changeText(getItemsField(mealName), text);
 export const getSaveBodies = () => getRequestBodies('put', PROGRAM_URL);

@@ -10,7 +10,10 @@ test('filled', async ({ page, demoDietitian, captureVariants }) => {
 
 test('awaiting an outcome', async ({ page, demoDietitian, openApp, capture }) => {
   await openApp(page, { user: demoDietitian, locale: 'tr' });
-  await page.getByRole('heading', { name: 'Sonuç bekleyenler' }).evaluate((heading) => heading.scrollIntoView());
+  await page
+    .getByRole('button', { name: /^Tamamla/ })
+    .first()
+    .click();
   await capture('awaiting-outcome');
 });
 

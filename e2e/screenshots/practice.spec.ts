@@ -22,6 +22,23 @@ test('calendar', async ({ page, demoDietitian, captureVariants }) => {
   await captureVariants('calendar', demoDietitian, () => openCalendar(page));
 });
 
+test('calendar across two months', async ({ page, demoDietitian, captureVariants }) => {
+  await captureVariants('calendar-two-months', demoDietitian, async () => {
+    await openCalendar(page);
+    for (let weekCount = 0; weekCount < 4; weekCount += 1) {
+      await pressButton(page, /Sonraki hafta|Next week/);
+    }
+  });
+});
+
+test('calendar without hours', async ({ page, api, openApp, capture }) => {
+  await openApp(page, { user: await api.signUpDietitian('Selin Karaca'), locale: 'tr' });
+  await openCalendar(page);
+  await capture('calendar-empty');
+  await pressButton(page, 'Çalışma saatiniz yok');
+  await capture('hours-empty');
+});
+
 test('calendar sheets', async ({ page, demoDietitian, openApp, capture }) => {
   await openApp(page, { user: demoDietitian, locale: 'tr' });
   await openCalendar(page);
@@ -107,7 +124,21 @@ for (const [name, row, path] of [
       await capture(`${name}-${state}`);
     }
   });
+
+  test(`${name} offline`, async ({ page, demoDietitian, openApp, capture, forceOffline }) => {
+    await openApp(page, { user: demoDietitian, locale: 'tr' });
+    await openFromAccount(page, row);
+    await expect(page.getByRole('button', { name: 'Kaydet' })).toBeVisible();
+    await forceOffline();
+    await capture(`${name}-offline`);
+  });
 }
+
+test('publish', async ({ page, api, captureVariants }) => {
+  await captureVariants('publish', await api.signUpDietitian('Selin Karaca'), (selectText) =>
+    pressButton(page, selectText('Profilimi yayına hazırla', 'Get ready to publish')),
+  );
+});
 
 test('onboarding', async ({ page, openApp, capture }) => {
   await openApp(page);

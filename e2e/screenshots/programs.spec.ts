@@ -18,52 +18,6 @@ async function openEditor(page: Page, name: RegExp) {
   await pressButton(page, name);
 }
 
-test('program list', async ({ page, demoClient, captureVariants }) => {
-  await captureVariants('list', demoClient, async (selectText) => {
-    await openPrograms(page);
-    await expect(page.getByText(selectText('Bugünün öğünleri', 'Today’s meals'))).toBeVisible();
-  });
-});
-
-test('program', async ({ page, demoClient, captureVariants }) => {
-  await captureVariants('program', demoClient, async () => {
-    await openPrograms(page);
-    await pressButton(page, /Akdeniz dengesi/);
-  });
-});
-
-test('client states', async ({ page, api, demoClient, openApp, capture, forceLoading, forceError }) => {
-  await openApp(page, { user: await api.signUpClient('Ece Demir'), locale: 'tr' });
-  await openPrograms(page);
-  await capture('list-empty');
-  for (const [state, forceState] of Object.entries({ loading: forceLoading, error: forceError })) {
-    await forceState(/^\/programs\/.+/);
-    await openApp(page, { user: demoClient, locale: 'tr' });
-    await openPrograms(page);
-    await pressButton(page, /Akdeniz dengesi/);
-    await capture(`program-${state}`);
-  }
-  for (const [state, forceState] of Object.entries({ loading: forceLoading, error: forceError })) {
-    await forceState(/^\/programs$/);
-    await openApp(page, { user: demoClient, locale: 'tr' });
-    await openPrograms(page);
-    await capture(`list-${state}`);
-  }
-});
-
-test('program offline and its PDF', async ({ page, demoClient, openApp, capture, forceOffline }) => {
-  await openApp(page, { user: demoClient, locale: 'tr' });
-  await openPrograms(page);
-  await expect(page.getByText('Bugünün öğünleri')).toBeVisible();
-  await forceOffline();
-  await pressButton(page, /Akdeniz dengesi/);
-  await page.getByRole('radio', { name: /^6\. gün/ }).click();
-  await capture('program-offline');
-  await pressButton(page, 'PDF olarak dışa aktar');
-  await waitForPdf(page);
-  await capture('program-pdf');
-});
-
 test('editor', async ({ page, demoDietitian, captureVariants }) => {
   await captureVariants('editor', demoDietitian, () => openEditor(page, /Koruma dönemi/));
 });
@@ -111,6 +65,23 @@ test('editor menu', async ({ page, demoDietitian, openApp, capture, forceOffline
   await pressButton(page, 'Kapat');
   await forceOffline();
   await capture('editor-offline');
+});
+
+test('editor states', async ({ page, demoDietitian, openApp, capture, forceLoading, forceError }) => {
+  for (const [state, forceState] of Object.entries({ loading: forceLoading, error: forceError })) {
+    await forceState(/^\/programs\/.+/);
+    await openApp(page, { user: demoDietitian, locale: 'tr' });
+    await openEditor(page, /Koruma dönemi/);
+    await capture(`editor-${state}`);
+  }
+});
+
+test('draft offline', async ({ page, demoDietitian, openApp, capture, forceOffline }) => {
+  await openApp(page, { user: demoDietitian, locale: 'tr' });
+  await openEditor(page, /Koruma dönemi/);
+  await page.getByRole('textbox').first().waitFor();
+  await forceOffline();
+  await capture('editor-draft-offline');
 });
 
 test('report PDF', async ({ page, demoDietitian, openApp, capture }) => {

@@ -69,6 +69,12 @@ test.describe('states', () => {
     await capture('record-loading');
   });
 
+  test('failed record', async ({ page, capture, forceError }) => {
+    await forceError(/^\/records\/.+/);
+    await selectClient(page);
+    await capture('record-error');
+  });
+
   test('sheets', async ({ page, capture }) => {
     await openRecord(page, 'Ölçüm');
     await page.getByRole('radio', { name: 'Bel' }).click();
@@ -112,6 +118,13 @@ test.describe('states', () => {
   });
 });
 
+test('loading list', async ({ page, openApp, capture, forceLoading, demoDietitian }) => {
+  await forceLoading(/^\/records$/);
+  await openApp(page, { user: demoDietitian, locale: 'tr' });
+  await openClients(page);
+  await capture('clients-loading');
+});
+
 test('error', async ({ page, openApp, capture, forceError, demoDietitian }) => {
   await forceError(/^\/records$/);
   await openApp(page, { user: demoDietitian, locale: 'tr' });
@@ -130,6 +143,8 @@ test('empty', async ({ page, api, openApp, capture }) => {
   await capture('record-empty');
   await pressTab(page, 'Notlar');
   await capture('notes-empty');
+  await pressTab(page, 'Program');
+  await capture('programs-empty');
   await pressTab(page, 'Randevu');
   await capture('appointments-unconfirmed');
 });

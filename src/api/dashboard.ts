@@ -1,16 +1,16 @@
 import { useQuery } from '@tanstack/react-query';
 
-import { api, queryRoots, type Schema } from '.';
-
-export type Dashboard = Schema<'DashboardRead'>;
+import { api, getServerNow, queryRoots } from '.';
+import { toDateKey } from '../utils/dates';
 
 /** Appointments end and days change without any event from the server. */
 const REFETCH_INTERVAL_MS = 60_000;
 
+/** `date` is the day that `today` and `monthIncome` refer to. A cached copy can be from an earlier day. */
 export function useDashboard() {
   return useQuery({
     queryKey: queryRoots.dashboard,
-    queryFn: ({ signal }) => api.get('/dashboard', { signal }),
+    queryFn: async ({ signal }) => ({ ...(await api.get('/dashboard', { signal })), date: toDateKey(getServerNow()) }),
     refetchInterval: REFETCH_INTERVAL_MS,
   });
 }

@@ -45,8 +45,11 @@ export function usePrefetchPrograms({ data, dataUpdatedAt }: ReturnType<typeof u
 
 function useStoreProgram() {
   const queryClient = useQueryClient();
-  return (program: Program) => {
-    queryClient.setQueryData(createProgramQuery(program.id).queryKey, program);
+  return async (program: Program) => {
+    const { queryKey } = createProgramQuery(program.id);
+    // A fetch that started before the change would replace `program` with the previous version.
+    await queryClient.cancelQueries({ queryKey });
+    queryClient.setQueryData(queryKey, program);
     void queryClient.invalidateQueries({ queryKey: LIST_KEY });
   };
 }

@@ -6,13 +6,16 @@ export type ClientRecord = Schema<'RecordRead'>;
 export type RecordSummary = Schema<'RecordSummary'>;
 export type Measurement = Schema<'MeasurementRead'>;
 
+/** Large, so that the persisted cache holds a whole practice in a few pages. */
+const LIST_PAGE_SIZE = 100;
+
 const getRecordKey = (recordId: string) => [...queryRoots.records, 'detail', recordId];
 
-export function useRecordList(nameQuery = '') {
+export function useRecordList(nameQuery: string) {
   return usePagedQuery({
     queryKey: [...queryRoots.records, 'list', nameQuery],
     keepsPreviousData: true,
-    fetchPage: (cursor, signal) => api.get('/records', { query: { cursor, nameQuery }, signal }),
+    fetchPage: (cursor, signal) => api.get('/records', { query: { cursor, nameQuery, limit: LIST_PAGE_SIZE }, signal }),
   });
 }
 

@@ -7,5 +7,5 @@ export { useOpenStoredPdf, usePdfExport } from './usePdfExport';
 export const buildProgramPdf: typeof ProgramPdf.buildProgramPdf = (program) =>
   require('./programPdf').buildProgramPdf(program);
 
-export const buildReportPdf: typeof ReportPdf.buildReportPdf = (report, dietitianName) =>
-  require('./reportPdf').buildReportPdf(report, dietitianName);
+export const buildReportPdf: typeof ReportPdf.buildReportPdf = (report, fullName) =>
+  require('./reportPdf').buildReportPdf(report, fullName);

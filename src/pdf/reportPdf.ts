@@ -2,8 +2,8 @@ import type { Report } from '../api/reports';
 import { getServerNow } from '../api/serverClock';
 import { getLanguage, i18n } from '../i18n';
 import { statusTones } from '../theme';
-import { formatDate, formatMoney, formatNumber } from '../utils';
-import { formatNoShowRate, getLargestTotal, listStatusRows } from '../utils/report';
+import { formatDate, formatDietitianName, formatMoney, formatNumber } from '../utils';
+import { formatNoShowRate, formatReportTitle, getLargestTotal, listStatusRows } from '../utils/report';
 import { BrandedDocument } from './BrandedDocument';
 import { CONTENT_RIGHT, CONTENT_WIDTH, MARGIN, type TextStyle } from './PageCanvas';
 
@@ -92,8 +92,8 @@ function writeStatusCounts(document: BrandedDocument, report: Report): void {
 /** One page, in the app's current language: its reader is the dietitian who exports it. */
 export async function buildReportPdf(report: Report, fullName: string): Promise<Uint8Array> {
   const { t } = i18n;
-  const title = t('finance.report.title', { month: formatDate(report.month, 'monthYear') });
-  const dietitianName = t('common.dietitianName', { name: fullName });
+  const title = formatReportTitle(report.month);
+  const dietitianName = formatDietitianName({ fullName });
   const document = await BrandedDocument.create({
     title,
     author: dietitianName,

@@ -1,6 +1,7 @@
 import type { MonthTotals } from '../api/ledger';
 import type { Report } from '../api/reports';
 import { i18n } from '../i18n';
+import { formatDate } from './formatDate';
 import { formatPercent } from './numbers';
 
 type Status = Report['statusCounts'][number]['status'];
@@ -8,6 +9,10 @@ type Status = Report['statusCounts'][number]['status'];
 /** The value of a chart's full bar height. Never 0, so that it can divide. */
 export function getLargestTotal(months: MonthTotals[]): number {
   return Math.max(1, ...months.flatMap(({ income, expense }) => [income, expense]));
+}
+
+export function formatReportTitle(month: string): string {
+  return i18n.t('finance.report.title', { month: formatDate(month, 'monthYear') });
 }
 
 export function formatNoShowRate({ noShowRate }: Report): string {

@@ -2,7 +2,7 @@ import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import type { Schema } from '../../api';
-import { formatDateTime } from '../../utils';
+import { formatDateTime, formatPersonName } from '../../utils';
 import { Avatar, BottomSheet, Button, ListGroup, ListRow, Notice } from '..';
 
 export type ConflictingAppointment = Schema<'ConflictingAppointment'>;
@@ -32,7 +32,7 @@ export function ConflictsSheet({ title, appointments, onDismiss }: ConflictsShee
           <ListRow
             key={id}
             leading={<Avatar name={client.fullName} photoUrl={client.photoUrl} size={40} />}
-            title={client.fullName || t('common.deletedUser')}
+            title={formatPersonName(client)}
             subtitle={formatDateTime(start)}
             onPress={() => navigation.navigate('AppointmentDetail', { appointmentId: id })}
           />

@@ -50,8 +50,6 @@ export const finance: typeof turkish = {
     noShowRate: 'No-show rate',
     cancelledByClient: 'Cancelled by client',
     cancelledByDietitian: 'Cancelled by dietitian',
-    exportPdf: 'Export as PDF',
-    openStoredPdf: 'Open the last exported PDF',
     month: 'Month',
   },
 };

@@ -2,6 +2,7 @@ import type { pdf as turkish } from '../tr/pdf';
 
 export const pdf: typeof turkish = {
   export: 'Export as PDF',
+  openStored: 'Open the last exported PDF',
   share: 'Share',
   exportFailed: 'The PDF could not be created. Please try again.',
   shareFailed: 'The PDF could not be shared. Please try again.',

@@ -97,6 +97,7 @@ export const programs: typeof turkish = {
     draftSaved: 'Draft saved',
     assigned: 'Program assigned. {{name}} has been notified.',
     updated: 'Program updated. {{name}} has been notified.',
+    restored: 'Your unsaved changes were restored.',
     noMeals: 'Add at least one meal before you assign the program.',
   },
   conflict: {
@@ -113,7 +114,6 @@ export const programs: typeof turkish = {
     duplicateHint: 'For this client or another',
     sameClient: 'Same client',
     duplicateTitle: 'Duplicate for whom?',
-    openStoredPdf: 'Open the last exported PDF',
     archive: 'Archive',
     archiveTitle: 'Archive the program?',
     archiveMessage: 'Your client will no longer see it. You can assign it again at any time.',

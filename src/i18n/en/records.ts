@@ -11,6 +11,7 @@ export const records: typeof turkish = {
     emptyAction: 'Edit profile',
     noMatchTitle: 'No clients match',
     noMatchMessage: 'Try a part of the first or last name.',
+    noCachedMatchMessage: 'While you are offline, only the clients loaded on this phone are searched.',
     clearSearch: 'Clear search',
   },
   title: 'Client record',
@@ -89,6 +90,7 @@ export const records: typeof turkish = {
   appointments: {
     book: 'Book',
     bookFollowUp: 'Book follow-up',
+    alreadyBooked: 'Your first choice had already been booked. Your later change was not saved.',
     followUpUnavailable: 'You can book a follow-up once you have confirmed a request from this client.',
     emptyTitle: 'No appointments yet',
   },

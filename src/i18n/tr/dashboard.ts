@@ -21,6 +21,6 @@ export const dashboard = {
   monthIncome: '{{month}} geliri',
   appointmentCount_one: '{{count}} randevu',
   appointmentCount_other: '{{count}} randevu',
-  awaitingOutcome: 'Sonuç bekleyenler',
+  awaitingOutcome: 'Sonuç bekleyen görüşmeler',
   emptyToday: { title: 'Bugün randevunuz yok', action: 'Takvimi aç' },
 };

@@ -48,8 +48,6 @@ export const finance = {
     noShowRate: 'Gelmeme oranı',
     cancelledByClient: 'Danışan iptali',
     cancelledByDietitian: 'Diyetisyen iptali',
-    exportPdf: 'PDF olarak dışa aktar',
-    openStoredPdf: 'Son dışa aktarılan PDF’i aç',
     month: 'Ay',
   },
 };

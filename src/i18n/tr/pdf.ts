@@ -1,5 +1,6 @@
 export const pdf = {
   export: 'PDF olarak dışa aktar',
+  openStored: 'Son dışa aktarılan PDF’i aç',
   share: 'Paylaş',
   exportFailed: 'PDF oluşturulamadı. Lütfen tekrar deneyin.',
   shareFailed: 'PDF paylaşılamadı. Lütfen tekrar deneyin.',

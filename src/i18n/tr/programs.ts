@@ -95,6 +95,7 @@ export const programs = {
     draftSaved: 'Taslak kaydedildi',
     assigned: 'Program atandı. {{name}} bilgilendirildi.',
     updated: 'Program güncellendi. {{name}} bilgilendirildi.',
+    restored: 'Kaydedilmemiş değişiklikleriniz geri yüklendi.',
     noMeals: 'Programı atamak için en az bir öğün ekleyin.',
   },
   conflict: {
@@ -111,7 +112,6 @@ export const programs = {
     duplicateHint: 'Bu ya da başka bir danışan için',
     sameClient: 'Aynı danışan',
     duplicateTitle: 'Kimin için çoğaltılsın?',
-    openStoredPdf: 'Son dışa aktarılan PDF’i aç',
     archive: 'Arşivle',
     archiveTitle: 'Program arşivlensin mi?',
     archiveMessage: 'Danışanınız bu programı artık göremez. Dilediğiniz zaman yeniden atayabilirsiniz.',

@@ -9,6 +9,7 @@ export const records = {
     emptyAction: 'Profili düzenle',
     noMatchTitle: 'Eşleşen danışan yok',
     noMatchMessage: 'Adın ya da soyadın bir bölümünü yazmayı deneyin.',
+    noCachedMatchMessage: 'Çevrimdışıyken yalnızca bu telefona yüklenmiş danışanlar aranır.',
     clearSearch: 'Aramayı temizle',
   },
   title: 'Danışan kaydı',
@@ -88,6 +89,7 @@ export const records = {
   appointments: {
     book: 'Randevu ver',
     bookFollowUp: 'Randevu ver',
+    alreadyBooked: 'Randevu ilk seçiminizle oluşturulmuş. Sonraki değişikliğiniz kaydedilmedi.',
     followUpUnavailable: 'Danışanın bir isteğini onayladıktan sonra ona siz de randevu verebilirsiniz.',
     emptyTitle: 'Henüz randevu yok',
   },

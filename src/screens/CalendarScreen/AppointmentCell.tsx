@@ -5,7 +5,7 @@ import type { Schema } from '../../api';
 import { Icon, Text, Touchable, type IconName } from '../../components';
 import { MODE_ICONS } from '../../constants/modes';
 import { statusTones, tones, toneTextColors } from '../../theme';
-import { formatDateTime } from '../../utils';
+import { formatDateTime, formatPersonName } from '../../utils';
 import { MAX_GRID_FONT_SCALE, styles } from './styles';
 
 /** Tells the statuses apart without color. */
@@ -31,7 +31,7 @@ export function AppointmentCell({
   onPress,
 }: AppointmentCellProps) {
   const { t } = useTranslation();
-  const clientName = client.fullName || t('common.deletedUser');
+  const clientName = formatPersonName(client);
   const toneName = statusTones[status];
   const { color, background } = tones[toneName];
 

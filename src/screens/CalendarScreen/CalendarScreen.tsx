@@ -1,3 +1,4 @@
+import { daysInWeek } from 'date-fns/constants';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -13,7 +14,7 @@ import { CalendarSheets, type CalendarSheet } from './CalendarSheets';
 import { styles } from './styles';
 import { WeekBody } from './WeekBody';
 import { WeekHeader } from './WeekHeader';
-import { DAYS_PER_WEEK, getWeekStart, splitIntoDays } from './weekLayout';
+import { getWeekStart, splitIntoDays } from './weekLayout';
 import { WeekSwipeArea } from './WeekSwipeArea';
 
 const EMPTY_WEEK = { appointments: [], blocks: [], workingRanges: [] };
@@ -31,11 +32,11 @@ export function CalendarScreen({ navigation }: ScreenProps<'Calendar'>) {
   useRefetchOnFocus(query.refetch);
   const days = useMemo(() => splitIntoDays(weekStart, query.data ?? EMPTY_WEEK), [weekStart, query.data]);
 
-  const shiftWeek = (weekCount: number) => setSelectedWeekStart(shiftDateKey(weekStart, weekCount * DAYS_PER_WEEK));
+  const shiftWeek = (weekCount: number) => setSelectedWeekStart(shiftDateKey(weekStart, weekCount * daysInWeek));
 
   return (
     <Screen
-      title={formatDateRange(weekStart, shiftDateKey(weekStart, DAYS_PER_WEEK - 1))}
+      title={formatDateRange(weekStart, shiftDateKey(weekStart, daysInWeek - 1))}
       actions={
         <>
           <IconButton icon="chevron-left" label={t('calendar.previousWeek')} onPress={() => shiftWeek(-1)} />

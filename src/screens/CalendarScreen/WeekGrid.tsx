@@ -1,3 +1,4 @@
+import { daysInWeek } from 'date-fns/constants';
 import { View } from 'react-native';
 
 import { Skeleton, Text } from '../../components';
@@ -6,7 +7,7 @@ import { formatTimeOfDay, MINUTES_PER_HOUR } from '../../utils/timeOfDay';
 import type { OpenSheet } from './CalendarSheets';
 import { DayColumn } from './DayColumn';
 import { MAX_GRID_FONT_SCALE, styles } from './styles';
-import { DAYS_PER_WEEK, type CalendarDay, type GridScale } from './weekLayout';
+import { type CalendarDay, type GridScale } from './weekLayout';
 
 function HourLabels({ scale }: { scale: GridScale }) {
   return (
@@ -49,7 +50,7 @@ export function GridSkeleton({ scale }: { scale: GridScale }) {
   return (
     <View style={styles.grid}>
       <HourLabels scale={scale} />
-      {Array.from({ length: DAYS_PER_WEEK }, (_, index) => (
+      {Array.from({ length: daysInWeek }, (_, index) => (
         <View key={index} style={[layout.fill, styles.skeletonColumn]}>
           <Skeleton height={scale.hours.length * scale.hourHeight} borderRadius={spacing.sm} />
         </View>

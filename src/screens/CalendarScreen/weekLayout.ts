@@ -1,10 +1,9 @@
+import { daysInWeek } from 'date-fns/constants';
 import { startOfISOWeek } from 'date-fns/startOfISOWeek';
 
 import type { CalendarWeek } from '../../api/calendar';
 import { shiftDateKey, toDateKey, toIstanbulDate, toTimestamp, type DateInput } from '../../utils';
 import { MINUTES_PER_DAY, MINUTES_PER_HOUR, parseTimeOfDay } from '../../utils/timeOfDay';
-
-export const DAYS_PER_WEEK = 7;
 
 const DEFAULT_SPAN = { startMinute: 9 * MINUTES_PER_HOUR, endMinute: 18 * MINUTES_PER_HOUR };
 const MIN_HOUR_HEIGHT = 64;
@@ -47,7 +46,7 @@ function clipToDay<Item extends { start: string; end: string }>(items: Item[], d
 }
 
 export function splitIntoDays(weekStart: string, week: CalendarWeek) {
-  return Array.from({ length: DAYS_PER_WEEK }, (_, index) => {
+  return Array.from({ length: daysInWeek }, (_, index) => {
     const dateKey = shiftDateKey(weekStart, index);
     return {
       dateKey,

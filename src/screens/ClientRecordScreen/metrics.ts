@@ -1,3 +1,5 @@
+import { daysInWeek } from 'date-fns/constants';
+
 import type { Measurement } from '../../api/records';
 import { i18n } from '../../i18n';
 import { countDaysBetween, formatNumber } from '../../utils';
@@ -9,8 +11,6 @@ export type Metric = (typeof METRICS)[number];
 export const METRIC_UNITS: Record<Metric, string> = { weightKg: 'kg', waistCm: 'cm' };
 
 export const EMPTY_VALUE = '–';
-
-const DAYS_PER_WEEK = 7;
 
 export interface SeriesPoint {
   date: string;
@@ -41,8 +41,8 @@ export function formatChange(first: SeriesPoint, last: SeriesPoint, metric: Metr
     return amount;
   }
   const period =
-    dayCount < 2 * DAYS_PER_WEEK
+    dayCount < 2 * daysInWeek
       ? i18n.t('common.time.days', { count: dayCount })
-      : i18n.t('records.measurements.weeks', { count: Math.round(dayCount / DAYS_PER_WEEK) });
+      : i18n.t('records.measurements.weeks', { count: Math.round(dayCount / daysInWeek) });
   return `${amount} · ${period}`;
 }

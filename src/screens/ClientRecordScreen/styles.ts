@@ -11,7 +11,7 @@ export const styles = StyleSheet.create({
   summaryRow: { minHeight: sizes.touchTarget, paddingVertical: spacing.sm },
   footerButton: { flexGrow: 1, flexShrink: 1 },
   listHeader: { marginBottom: spacing.md },
-  joinedRows: { gap: 0 },
+  joinedRows: { flexGrow: 1, gap: 0 },
   progressCard: { gap: spacing.xs, paddingTop: spacing.md },
   spread: { justifyContent: 'space-between' },
   measurementRow: {

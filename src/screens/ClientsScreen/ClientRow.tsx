@@ -5,7 +5,7 @@ import { View } from 'react-native';
 
 import { getServerNow } from '../../api';
 import type { RecordSummary } from '../../api/records';
-import { Avatar, Badge, Card, Icon, Text } from '../../components';
+import { Avatar, Card, Icon, Text } from '../../components';
 import { layout } from '../../theme';
 import { formatRelativeDateTime } from '../../utils';
 import { formatCompactDate } from '../../utils/formatCompactDate';
@@ -30,12 +30,9 @@ export const ClientRow = memo(({ record }: { record: RecordSummary }) => {
             : t('records.list.noLastAppointment')}
         </Text>
         {nextAppointmentStart && (
-          <Badge
-            icon="calendar-clock-outline"
-            tone="primary"
-            label={t('records.list.nextAppointment', { time: formatRelativeDateTime(nextAppointmentStart, now) })}
-            style={styles.nextAppointment}
-          />
+          <Text variant="caption" color="primary">
+            {t('records.list.nextAppointment', { time: formatRelativeDateTime(nextAppointmentStart, now) })}
+          </Text>
         )}
       </View>
       <Icon name="chevron-right" size={22} color="textSecondary" />

@@ -4,7 +4,7 @@ import type { ListRenderItemInfo } from 'react-native';
 
 import type { RecordSummary } from '../../api/records';
 import { EmptyState, PagedList, Screen, SearchField, SkeletonRows } from '../../components';
-import { useDebouncedValue, useRefetchOnFocus } from '../../hooks';
+import { useDebouncedValue, useIsOffline, useRefetchOnFocus } from '../../hooks';
 import type { ScreenProps } from '../../navigation';
 import { ClientRow } from './ClientRow';
 import { styles } from './styles';
@@ -18,6 +18,7 @@ export function ClientsScreen({ navigation }: ScreenProps<'Clients'>) {
   const [searchText, setSearchText] = useState('');
   const nameQuery = useDebouncedValue(searchText.trim());
   const records = useClientSearch(nameQuery);
+  const isListPartial = useIsOffline() && records.hasNextPage;
   useRefetchOnFocus(records.refetch);
 
   return (
@@ -39,7 +40,7 @@ export function ClientsScreen({ navigation }: ScreenProps<'Clients'>) {
             <EmptyState
               icon="account-search-outline"
               title={t('records.list.noMatchTitle')}
-              message={t('records.list.noMatchMessage')}
+              message={t(isListPartial ? 'records.list.noCachedMatchMessage' : 'records.list.noMatchMessage')}
               action={{ label: t('records.list.clearSearch'), variant: 'secondary', onPress: () => setSearchText('') }}
             />
           ) : (

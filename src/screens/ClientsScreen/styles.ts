@@ -5,5 +5,4 @@ import { spacing } from '../../theme';
 export const styles = StyleSheet.create({
   list: { gap: spacing.sm, paddingTop: 0 },
   row: { paddingVertical: spacing.md, paddingLeft: 14, paddingRight: spacing.sm },
-  nextAppointment: { marginTop: 6 },
 });

@@ -38,9 +38,11 @@ export function DashboardScreen({ navigation }: ScreenProps<'Dashboard'>) {
     <Screen header={<DashboardHeader now={now} />} onRefresh={query.refetch}>
       <SetupCard />
       <QueryView query={query} skeleton={<DashboardSkeleton />}>
-        {({ nextAppointment, pendingCount, monthIncome, today, awaitingOutcome, awaitingOutcomeCount }) => (
+        {({ date, nextAppointment, pendingCount, monthIncome, today, awaitingOutcome, awaitingOutcomeCount }) => (
           <>
-            {nextAppointment && <NextAppointmentCard appointment={nextAppointment} now={now} />}
+            {nextAppointment && Date.parse(nextAppointment.end) > now.getTime() && (
+              <NextAppointmentCard appointment={nextAppointment} now={now} />
+            )}
             <View style={layout.columns}>
               <StatTile
                 icon="clock-alert-outline"
@@ -52,16 +54,23 @@ export function DashboardScreen({ navigation }: ScreenProps<'Dashboard'>) {
               <StatTile
                 icon="trending-up"
                 tone="primary"
-                label={t('dashboard.monthIncome', { month: formatDate(now, 'month') })}
+                label={t('dashboard.monthIncome', { month: formatDate(date, 'month') })}
                 value={formatMoney(monthIncome)}
                 onPress={() => openTab('Finance')}
               />
             </View>
-            <TodaySection appointments={today} onSelect={setSelectedId} onOpenCalendar={() => openTab('Calendar')} />
             <AwaitingOutcomeSection
               appointments={awaitingOutcome}
               totalCount={awaitingOutcomeCount}
+              now={now}
               onSelect={setSelectedId}
+            />
+            <TodaySection
+              date={date}
+              now={now}
+              appointments={today}
+              onSelect={setSelectedId}
+              onOpenCalendar={() => openTab('Calendar')}
             />
             <AppointmentActionsSheet
               appointment={[...today, ...awaitingOutcome].find(({ id }) => id === selectedId)}

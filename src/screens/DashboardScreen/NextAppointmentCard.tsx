@@ -6,15 +6,14 @@ import type { Appointment } from '../../api/appointments';
 import { Avatar, Badge, Card, Text, Touchable } from '../../components';
 import { JoinCallButton } from '../../components/JoinCallButton';
 import { layout } from '../../theme';
-import { formatDuration, formatRelativeDay, formatTimeRange } from '../../utils';
-import { formatOtherPartyName } from '../../utils/appointments';
+import { formatDuration, formatPersonName, formatRelativeDay, formatTimeRange } from '../../utils';
 import { styles } from './styles';
 
 export function NextAppointmentCard({ appointment, now }: { appointment: Appointment; now: Date }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { id, start, end, mode, client } = appointment;
-  const name = formatOtherPartyName(appointment, 'dietitian');
+  const name = formatPersonName(client);
   const time = `${formatRelativeDay(start, now)} ${formatTimeRange(start, end)}`;
   const remainingMs = Date.parse(start) - now.getTime();
 

@@ -5,20 +5,27 @@ import type { Appointment } from '../../api/appointments';
 import { ListGroup, ListRow, SectionHeader } from '../../components';
 import { AppointmentRow } from '../../components/appointments';
 import { layout } from '../../theme';
+import { formatRelativeDay, toDateKey } from '../../utils';
 
 interface TodaySectionProps {
+  /** The day of `appointments`, which is before `now` in an outdated cached copy. */
+  date: string;
+  now: Date;
   appointments: Appointment[];
   onSelect(appointmentId: string): void;
   onOpenCalendar(): void;
 }
 
-export function TodaySection({ appointments, onSelect, onOpenCalendar }: TodaySectionProps) {
+export function TodaySection({ date, now, appointments, onSelect, onOpenCalendar }: TodaySectionProps) {
   const { t } = useTranslation();
   const count = appointments.length;
+  if (count === 0 && date < toDateKey(now)) {
+    return null;
+  }
   return (
     <>
       <SectionHeader
-        title={t('common.time.today')}
+        title={formatRelativeDay(date, now)}
         trailing={count > 0 && t('dashboard.appointmentCount', { count })}
       />
       <View style={layout.stackTight}>

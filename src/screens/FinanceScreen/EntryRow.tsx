@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import type { LedgerEntry } from '../../api/ledger';
 import { Card, IconBubble, Text } from '../../components';
 import { layout } from '../../theme';
-import { formatMoney } from '../../utils';
+import { formatMoney, formatPersonName } from '../../utils';
 import { CATEGORY_ICONS, ENTRY_TYPE_TONES } from './categories';
 import { styles } from './styles';
 
@@ -12,7 +12,7 @@ export function EntryRow({ entry, onPress }: { entry: LedgerEntry; onPress(): vo
   const { t } = useTranslation();
   const tone = ENTRY_TYPE_TONES[entry.type];
   const category = t(`finance.categories.${entry.category}`);
-  const clientName = entry.client && (entry.client.fullName || t('common.deletedUser'));
+  const clientName = entry.client && formatPersonName(entry.client);
   const title = clientName ?? category;
   const subtitle = [clientName && category, entry.memo].filter(Boolean).join(' · ');
   const amount = formatMoney(entry.amount);

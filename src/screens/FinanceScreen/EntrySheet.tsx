@@ -16,11 +16,11 @@ import {
 } from '../../components';
 import { useConfirmDiscard } from '../../hooks';
 import { layout } from '../../theme';
-import { toDateKey, toMonthKey } from '../../utils';
+import { formatPersonName, toDateKey, toMonthKey } from '../../utils';
 import { CATEGORIES_BY_TYPE, ENTRY_TYPES } from './categories';
 import { styles } from './styles';
-import { useConfirmEntryDeletion } from './useConfirmEntryDeletion';
 import { MAX_MEMO_LENGTH, useEntryForm } from './useEntryForm';
+import { useRemoveEntry } from './useRemoveEntry';
 
 interface EntrySheetProps {
   entry?: LedgerEntry;
@@ -33,7 +33,7 @@ interface EntrySheetProps {
 export function EntrySheet({ entry, month, onSaved, onDismiss }: EntrySheetProps) {
   const { t } = useTranslation();
   const { showMessage } = useSnackbar();
-  const confirmDeletion = useConfirmEntryDeletion(onDismiss);
+  const { removeEntry, isRemoving } = useRemoveEntry(onDismiss);
   const form = useEntryForm(entry, month, (date) => {
     showMessage(t('finance.entry.saved'));
     onSaved(toMonthKey(date));
@@ -43,15 +43,14 @@ export function EntrySheet({ entry, month, onSaved, onDismiss }: EntrySheetProps
   const client = entry?.client;
 
   function selectType(type: LedgerEntryType) {
-    if (type !== form.values.type) {
-      form.setValues({ ...form.values, type, category: null });
-    }
+    const category = CATEGORIES_BY_TYPE[type].find((name) => name === form.values.category) ?? null;
+    void form.setValues({ ...form.values, type, category });
   }
 
   return (
     <BottomSheet
       title={t(entry ? 'finance.entry.edit' : 'finance.entry.add')}
-      subtitle={client ? t('finance.entry.linkedTo', { name: client.fullName || t('common.deletedUser') }) : undefined}
+      subtitle={client ? t('finance.entry.linkedTo', { name: formatPersonName(client) }) : undefined}
       onDismiss={async () => (await confirmDiscard()) && onDismiss()}
       footer={
         <>
@@ -90,7 +89,8 @@ export function EntrySheet({ entry, month, onSaved, onDismiss }: EntrySheetProps
           label={t('common.delete')}
           icon="trash-can-outline"
           variant="dangerText"
-          onPress={() => confirmDeletion(entry)}
+          onPress={() => removeEntry(entry)}
+          isLoading={isRemoving}
           requiresNetwork
         />
       )}

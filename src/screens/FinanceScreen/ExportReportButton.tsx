@@ -4,20 +4,21 @@ import { useReport } from '../../api/reports';
 import { useCurrentUser } from '../../auth';
 import { IconButton } from '../../components';
 import { buildReportPdf, usePdfExport } from '../../pdf';
-import { formatDate } from '../../utils';
+import { formatReportTitle } from '../../utils/report';
 
 export function ExportReportButton({ month }: { month: string }) {
   const { t } = useTranslation();
   const { fullName } = useCurrentUser();
-  const { data: report } = useReport(month);
+  const { data: report, isFetching } = useReport(month);
   const { exportPdf, isExporting } = usePdfExport();
-  const title = t('finance.report.title', { month: formatDate(month, 'monthYear') });
+  const title = formatReportTitle(month);
 
   return (
     <IconButton
       icon="file-pdf-box"
-      label={t('finance.report.exportPdf')}
-      isDisabled={!report}
+      label={t('pdf.export')}
+      // Cached totals that are being refetched may be outdated.
+      isDisabled={!report || isFetching}
       isLoading={isExporting}
       onPress={() =>
         report && exportPdf({ title, buildBytes: () => buildReportPdf(report, fullName), storeAs: { month } })

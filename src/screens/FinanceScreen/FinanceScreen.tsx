@@ -16,7 +16,10 @@ const VIEWS = ['accounting', 'report'] as const;
 export function FinanceScreen() {
   const { t } = useTranslation();
   const currentMonth = toMonthKey(useNow(60_000));
-  const [month, setMonth] = useState(currentMonth);
+  // Null follows the current month, also when it changes while the tab stays mounted.
+  const [selectedMonth, setSelectedMonth] = useState<string | null>(null);
+  const month = selectedMonth ?? currentMonth;
+  const selectMonth = (nextMonth: string) => setSelectedMonth(nextMonth === currentMonth ? null : nextMonth);
   const [view, setView] = useState<(typeof VIEWS)[number]>('accounting');
   const [openSheet, setOpenSheet] = useState<{ entry?: LedgerEntry } | null>(null);
   const invalidate = useInvalidateQueries();
@@ -36,17 +39,17 @@ export function FinanceScreen() {
             value={view}
             onChange={setView}
           />
-          <MonthStepper month={month} maximumMonth={currentMonth} onChange={setMonth} />
+          <MonthStepper month={month} maximumMonth={currentMonth} onChange={selectMonth} />
         </>
       }
     >
       {isAccounting ? (
         <LedgerList key={month} month={month} onEdit={(entry) => setOpenSheet({ entry })} />
       ) : (
-        <ReportView month={month} currentMonth={currentMonth} onSelectMonth={setMonth} />
+        <ReportView month={month} currentMonth={currentMonth} onSelectMonth={selectMonth} />
       )}
       {openSheet && (
-        <EntrySheet entry={openSheet.entry} month={month} onSaved={setMonth} onDismiss={() => setOpenSheet(null)} />
+        <EntrySheet entry={openSheet.entry} month={month} onSaved={selectMonth} onDismiss={() => setOpenSheet(null)} />
       )}
     </Screen>
   );

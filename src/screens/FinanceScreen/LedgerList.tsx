@@ -9,7 +9,7 @@ import { formatDate } from '../../utils';
 import { EntryRow } from './EntryRow';
 import { styles } from './styles';
 import { TotalsSummary } from './TotalsSummary';
-import { useConfirmEntryDeletion } from './useConfirmEntryDeletion';
+import { useRemoveEntry } from './useRemoveEntry';
 
 interface LedgerListProps {
   month: string;
@@ -20,7 +20,7 @@ export function LedgerList({ month, onEdit }: LedgerListProps) {
   const { t } = useTranslation();
   const query = useLedger(month);
   const isOffline = useIsOffline();
-  const confirmDeletion = useConfirmEntryDeletion();
+  const { removeEntry } = useRemoveEntry();
   useRefetchOnFocus(query.refetch);
 
   function renderEntry({ item, index }: { item: LedgerEntry; index: number }) {
@@ -32,7 +32,7 @@ export function LedgerList({ month, onEdit }: LedgerListProps) {
             {formatDate(item.date, 'dayMonthWeekday')}
           </Text>
         )}
-        <SwipeToDelete isDisabled={isOffline} onDelete={() => confirmDeletion(item)}>
+        <SwipeToDelete isDisabled={isOffline} onDelete={() => removeEntry(item)}>
           <EntryRow entry={item} onPress={() => onEdit(item)} />
         </SwipeToDelete>
       </View>

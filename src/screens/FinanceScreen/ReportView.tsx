@@ -1,3 +1,6 @@
+import { useCallback } from 'react';
+
+import { useInvalidateQueries } from '../../api';
 import { useReport } from '../../api/reports';
 import { Card, QueryView, Skeleton } from '../../components';
 import { useRefetchOnFocus } from '../../hooks';
@@ -26,7 +29,8 @@ export function ReportView({ month, currentMonth, onSelectMonth }: ReportViewPro
   const chartQuery = useReport(findChartEndMonth(month, currentMonth));
   const reportQuery = useReport(month);
   const statusSkeleton = <Skeleton height={150} />;
-  useRefetchOnFocus(reportQuery.refetch);
+  const invalidate = useInvalidateQueries();
+  useRefetchOnFocus(useCallback(() => invalidate('reports'), [invalidate]));
 
   return (
     <QueryView

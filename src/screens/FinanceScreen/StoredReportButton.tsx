@@ -2,16 +2,16 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components';
 import { useOpenStoredPdf } from '../../pdf';
-import { formatDate } from '../../utils';
+import { formatReportTitle } from '../../utils/report';
 
 export function StoredReportButton({ month }: { month: string }) {
   const { t } = useTranslation();
   const { openStoredPdf, isOpening } = useOpenStoredPdf();
-  const title = t('finance.report.title', { month: formatDate(month, 'monthYear') });
+  const title = formatReportTitle(month);
 
   return (
     <Button
-      label={t('finance.report.openStoredPdf')}
+      label={t('pdf.openStored')}
       icon="file-document-outline"
       variant="text"
       isLoading={isOpening}

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { v4 as generateUuid } from 'uuid';
 
+import { hasErrorCode } from '../../api';
 import { useBookFollowUp } from '../../api/appointments';
 import { useDietitian } from '../../api/dietitians';
 import { useRecord } from '../../api/records';
@@ -24,12 +25,21 @@ export function FollowUpScreen({ route: { params }, navigation }: ScreenProps<'F
   const offer = profileQuery.data && selectOfferedMode(profileQuery.data, chosenMode);
 
   const { start, selectStart, submit, isSubmitting, errorMessage } = useSlotSubmission(async (slotStart) => {
-    if (offer) {
+    if (!offer) {
+      return;
+    }
+    try {
       await mutation.mutateAsync({ id: appointmentId, start: slotStart, mode: offer.mode });
       showMessage(t('appointments.results.follow_up'));
-      if (navigation.isFocused()) {
-        navigation.replace('AppointmentDetail', { appointmentId });
+    } catch (error) {
+      // `id_conflict` means that an earlier attempt, with other values, was booked but its response was lost.
+      if (!hasErrorCode(error, 'id_conflict')) {
+        throw error;
       }
+      showMessage(t('records.appointments.alreadyBooked'));
+    }
+    if (navigation.isFocused()) {
+      navigation.replace('AppointmentDetail', { appointmentId });
     }
   });
 

@@ -32,6 +32,13 @@ export function useNoteEditor(initialDraft: NoteDraft) {
     return length === 0 ? t('common.validation.required') : undefined;
   }
 
+  /** The user may already have left while a write was pending. */
+  function closeEditor() {
+    if (navigation.isFocused()) {
+      navigation.goBack();
+    }
+  }
+
   async function saveNote() {
     setHasSubmitted(true);
     if (findError()) {
@@ -44,12 +51,12 @@ export function useNoteEditor(initialDraft: NoteDraft) {
     if (store.getState().hasStorageError) {
       showError(t('records.notes.storageFailed'));
     }
-    navigation.goBack();
+    closeEditor();
   }
 
   async function removeText() {
     if (await (isUnsent ? discardDraft(draft.id) : deleteNote(draft.noteId))) {
-      navigation.goBack();
+      closeEditor();
     }
   }
 

@@ -30,7 +30,7 @@ export function ProfileForm({ title, profile, catalog, isOnboarding }: ProfileFo
     if (!(await editor.saveChanges())) {
       return;
     }
-    if (isOnboarding) {
+    if (isOnboarding && navigation.isFocused()) {
       navigation.navigate('WorkingHours', { isOnboarding });
     } else {
       showMessage(t('profile.saved'));

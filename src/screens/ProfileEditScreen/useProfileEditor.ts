@@ -74,7 +74,7 @@ export function useProfileEditor(profile: Profile) {
         message: t('profile.preview.saveMessage'),
         confirmLabel: t('profile.preview.saveAndOpen'),
       }));
-    if (isSaveAccepted && (await saveChanges())) {
+    if (isSaveAccepted && (await saveChanges()) && navigation.isFocused()) {
       navigation.navigate('ProfilePreview');
     }
   }

@@ -37,7 +37,7 @@ export function ClientPickerSheet({ currentRecord, onSelect, onDismiss }: Client
         keyExtractor={(record) => record.id}
         contentContainerStyle={styles.clientList}
         ListHeaderComponent={searchText ? null : renderOption(currentRecord, t('programs.actions.sameClient'))}
-        renderItem={({ item }) => renderOption(item)}
+        renderItem={({ item }) => (!searchText && item.id === currentRecord.id ? null : renderOption(item))}
         emptyState={<EmptyState icon="account-search-outline" title={t('common.noResults')} />}
       />
     </BottomSheet>

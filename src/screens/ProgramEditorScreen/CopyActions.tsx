@@ -1,3 +1,4 @@
+import { daysInWeek } from 'date-fns/constants';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -5,14 +6,7 @@ import { View } from 'react-native';
 import { Button, useConfirm, useSnackbar } from '../../components';
 import { layout } from '../../theme';
 import { CopyDaySheet } from './CopyDaySheet';
-import {
-  copyDay,
-  countFilledDays,
-  countOverwrittenDays,
-  DAYS_PER_WEEK,
-  repeatFirstWeek,
-  type DraftMeal,
-} from './programDraft';
+import { copyDay, countFilledDays, countOverwrittenDays, repeatFirstWeek, type DraftMeal } from './programDraft';
 import type { ProgramEditorState } from './useProgramEditor';
 
 export function CopyActions({ editor }: { editor: ProgramEditorState }) {
@@ -23,7 +17,7 @@ export function CopyActions({ editor }: { editor: ProgramEditorState }) {
   const { draft, setDraft, dayIndex } = editor;
   const { days } = draft;
   const canCopyDay = days.length > 1 && days[dayIndex].length > 0;
-  const canRepeatWeek = days.length > DAYS_PER_WEEK && countFilledDays(days.slice(0, DAYS_PER_WEEK)) > 0;
+  const canRepeatWeek = days.length > daysInWeek && countFilledDays(days.slice(0, daysInWeek)) > 0;
 
   async function replaceDays(nextDays: DraftMeal[][], successMessage: string) {
     const count = countOverwrittenDays(days, nextDays);

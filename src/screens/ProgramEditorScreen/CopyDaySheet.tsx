@@ -1,3 +1,4 @@
+import { daysInWeek } from 'date-fns/constants';
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
@@ -7,7 +8,7 @@ import { DayCell, useDayCellWidth } from '../../components/programs';
 import { layout, spacing } from '../../theme';
 import { formatDate, shiftDateKey } from '../../utils';
 import { toggleItem } from '../../utils/toggleItem';
-import { DAYS_PER_WEEK, type ProgramDraft } from './programDraft';
+import { type ProgramDraft } from './programDraft';
 import { DAY_GRID_GAP, styles } from './styles';
 
 /** The sheet's side padding and border. */
@@ -25,7 +26,7 @@ interface CopyDaySheetProps {
 function useGridCellWidth(): number {
   const rowWidth = useWindowDimensions().width - 2 * SHEET_INSET + DAY_GRID_GAP;
   const minWidth = useDayCellWidth() * MIN_WIDTH_RATIO;
-  const columnCount = Math.min(DAYS_PER_WEEK, Math.floor(rowWidth / (minWidth + DAY_GRID_GAP)));
+  const columnCount = Math.min(daysInWeek, Math.floor(rowWidth / (minWidth + DAY_GRID_GAP)));
   return Math.floor(rowWidth / columnCount) - DAY_GRID_GAP;
 }
 
@@ -41,7 +42,7 @@ export function CopyDaySheet({ draft: { days, startDate }, sourceIndex, onCopy, 
     { label: t('programs.copy.selectAll'), indexes: otherIndexes },
     {
       label: t('programs.copy.sameWeekday', { weekday: formatDate(shiftDateKey(startDate, sourceIndex), 'weekday') }),
-      indexes: otherIndexes.filter((index) => (index - sourceIndex) % DAYS_PER_WEEK === 0),
+      indexes: otherIndexes.filter((index) => (index - sourceIndex) % daysInWeek === 0),
     },
   ].filter(({ indexes }) => indexes.length > 0);
   const targetsEmptyDays = selectedIndexes.length === 0 && emptyIndexes.length > 0;

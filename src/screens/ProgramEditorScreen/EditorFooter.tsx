@@ -2,14 +2,17 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { Program } from '../../api/programs';
-import { Button, Notice } from '../../components';
+import { Button, Notice, Text } from '../../components';
+import { useIsOffline } from '../../hooks';
 import { layout } from '../../theme';
+import { styles } from './styles';
 import type { ProgramEditorState } from './useProgramEditor';
 
 const ASSIGN_LABELS = { draft: 'assign', assigned: 'changes', archived: 'restore' } as const;
 
 export function EditorFooter({ editor, status }: { editor: ProgramEditorState; status: Program['status'] }) {
   const { t } = useTranslation();
+  const isOffline = useIsOffline();
   const { saveProgram, pendingStatus, hasChanges, saveError } = editor;
 
   return (
@@ -21,20 +24,24 @@ export function EditorFooter({ editor, status }: { editor: ProgramEditorState; s
             label={t('programs.save.draft')}
             variant="secondary"
             isLoading={pendingStatus === 'draft'}
-            requiresNetwork
+            isDisabled={isOffline}
             onPress={() => saveProgram('draft')}
-            style={layout.fill}
+            style={styles.footerButton}
           />
         )}
         <Button
           label={t(`programs.save.${ASSIGN_LABELS[status]}`)}
           isLoading={pendingStatus === 'assigned'}
-          isDisabled={status === 'assigned' && !hasChanges}
-          requiresNetwork
+          isDisabled={isOffline || (status === 'assigned' && !hasChanges)}
           onPress={() => saveProgram('assigned')}
-          style={layout.fill}
+          style={styles.footerButton}
         />
       </View>
+      {isOffline && (
+        <Text variant="small" color="textSecondary" align="center">
+          {t('common.offline.actionDisabled')}
+        </Text>
+      )}
     </>
   );
 }

@@ -14,7 +14,8 @@ import { DetailsSheet } from './DetailsSheet';
 import { EditorFooter } from './EditorFooter';
 import { serializeDraft } from './programDraft';
 import { ProgramMenu } from './ProgramMenu';
-import { useProgramEditor, type EditorSubject } from './useProgramEditor';
+import type { EditorSubject } from './useProgramDraft';
+import { useProgramEditor } from './useProgramEditor';
 
 export function ProgramEditor({ clientName, ...subject }: EditorSubject & { clientName: string }) {
   const { t } = useTranslation();

@@ -56,7 +56,9 @@ export function ProgramMenu({ program, recordId, hasChanges, allowLeaving }: Pro
         onSuccess() {
           showMessage(t('programs.actions.deleted'));
           allowLeaving();
-          navigation.goBack();
+          if (navigation.isFocused()) {
+            navigation.goBack();
+          }
         },
         onError: (error) => showError(error),
       });
@@ -88,7 +90,7 @@ export function ProgramMenu({ program, recordId, hasChanges, allowLeaving }: Pro
           {pdfExportedAt && (
             <ListRow
               icon="file-document-outline"
-              title={t('programs.actions.openStoredPdf')}
+              title={t('pdf.openStored')}
               subtitle={formatDateTime(pdfExportedAt)}
               isDisabled={isOffline}
               onPress={() => {

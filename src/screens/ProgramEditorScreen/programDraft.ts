@@ -1,3 +1,4 @@
+import { daysInWeek } from 'date-fns/constants';
 import { v4 as generateUuid } from 'uuid';
 
 import type { Meal, Program } from '../../api/programs';
@@ -6,7 +7,6 @@ import { formatDate, shiftDateKey } from '../../utils';
 import { countProgramDays } from '../../utils/programs';
 
 const DEFAULT_DAY_COUNT = 14;
-export const DAYS_PER_WEEK = 7;
 
 /** `key` is unique within a day. A copied day shares its meal objects, which are never mutated. */
 export interface DraftMeal extends Meal {
@@ -63,7 +63,7 @@ export function copyDay(days: DraftMeal[][], sourceIndex: number, targetIndexes:
 }
 
 export function repeatFirstWeek(days: DraftMeal[][]): DraftMeal[][] {
-  return days.map((_, index) => days[index % DAYS_PER_WEEK]);
+  return days.map((_, index) => days[index % daysInWeek]);
 }
 
 /** The number of filled days whose content `nextDays` would change. */

@@ -25,6 +25,7 @@ export const styles = StyleSheet.create({
     textAlignVertical: 'top',
   },
   mealDetails: { paddingVertical: spacing.md, borderTopWidth: 1, borderTopColor: colors.border },
+  footerButton: { flexGrow: 1, flexShrink: 1 },
   presets: { rowGap: 0 },
   dayGrid: { flexDirection: 'row', flexWrap: 'wrap', gap: DAY_GRID_GAP },
   clientList: { gap: 0, paddingHorizontal: 0 },

@@ -1,80 +1,36 @@
 import { useNavigation } from '@react-navigation/native';
-import { useCallback, useEffect, useEffectEvent, useState } from 'react';
+import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { v4 as generateUuid } from 'uuid';
 
 import { getErrorMessage, getServerNow, hasErrorCode } from '../../api';
 import { useFetchProgram, useSaveProgram, type Program, type ProgramUpdate } from '../../api/programs';
 import { useSnackbar } from '../../components';
 import type { ScreenProps } from '../../navigation';
-import { toDateKey } from '../../utils';
 import { findTodayIndex } from '../../utils/programs';
-import {
-  countFilledDays,
-  createDraft,
-  createDuplicateDraft,
-  createEmptyDraft,
-  serializeDraft,
-  type DraftMeal,
-  type ProgramDraft,
-} from './programDraft';
+import { countFilledDays, serializeDraft, type DraftMeal, type ProgramDraft } from './programDraft';
+import { useProgramDraft, type EditorSubject } from './useProgramDraft';
 import { findInvalidDayIndex } from './validation';
 
 export type SaveStatus = ProgramUpdate['status'];
 export type ProgramEditorState = ReturnType<typeof useProgramEditor>;
 
-export interface EditorSubject {
-  recordId: string;
-  /** Undefined until the first save. */
-  program?: Program;
-  /** The program that a new one duplicates. */
-  source?: Program;
-}
-
-/** The draft as it was last loaded or saved, and the server's version of it. */
-interface Baseline {
-  draft?: ProgramDraft;
-  updatedAt?: string;
-}
-
-function createInitialDraft({ program, source }: EditorSubject): ProgramDraft {
-  if (program) {
-    return createDraft(program);
-  }
-  const today = toDateKey(getServerNow());
-  return source ? createDuplicateDraft(source, today) : createEmptyDraft(today);
-}
-
 export function useProgramEditor(subject: EditorSubject) {
-  const { recordId, program, source } = subject;
+  const { recordId, program } = subject;
   const { t } = useTranslation();
   const navigation = useNavigation<ScreenProps<'ProgramEditor'>['navigation']>();
   const { showMessage } = useSnackbar();
-  const [programId] = useState(() => program?.id ?? generateUuid());
-  const [draft, setDraft] = useState(() => createInitialDraft(subject));
-  const [baseline, setBaseline] = useState<Baseline>(source ? {} : { draft, updatedAt: program?.updatedAt });
-  const [chosenDayIndex, selectDay] = useState(() => findTodayIndex(draft, getServerNow()) ?? 0);
   const [pendingStatus, setPendingStatus] = useState<SaveStatus>();
+  const { programId, draft, setDraft, baseline, setBaseline, hasChanges, loadProgram } = useProgramDraft(
+    subject,
+    pendingStatus !== undefined,
+  );
+  const [chosenDayIndex, selectDay] = useState(() => findTodayIndex(draft, getServerNow()) ?? 0);
   const [failure, setFailure] = useState<{ message: string; draft: ProgramDraft }>();
   const [scrollRequestId, setScrollRequestId] = useState(0);
   const [conflict, setConflict] = useState<{ latest: Program; status: SaveStatus }>();
   const saveMutation = useSaveProgram(programId);
   const fetchProgram = useFetchProgram();
   const dayIndex = Math.min(chosenDayIndex, draft.days.length - 1);
-  const hasChanges = draft !== baseline.draft;
-
-  function loadProgram(latest: Program) {
-    const latestDraft = createDraft(latest);
-    setDraft(latestDraft);
-    setBaseline({ draft: latestDraft, updatedAt: latest.updatedAt });
-  }
-
-  const replaceUneditedDraft = useEffectEvent((latest: Program) => {
-    if (!hasChanges && !pendingStatus && latest.updatedAt !== baseline.updatedAt) {
-      loadProgram(latest);
-    }
-  });
-  useEffect(() => program && replaceUneditedDraft(program), [program]);
 
   const updateMeals = useCallback(
     (update: (meals: DraftMeal[]) => DraftMeal[]) =>
@@ -82,7 +38,7 @@ export function useProgramEditor(subject: EditorSubject) {
         ...current,
         days: current.days.map((meals, index) => (index === dayIndex ? update(meals) : meals)),
       })),
-    [dayIndex],
+    [dayIndex, setDraft],
   );
 
   function validateDraft(status: SaveStatus): boolean {

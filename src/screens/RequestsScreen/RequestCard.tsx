@@ -3,8 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { Appointment } from '../../api/appointments';
 import { Avatar, Card, ListRow, Text } from '../../components';
 import { AppointmentProgress, StatusButtons } from '../../components/appointments';
-import { formatDateTime, formatMoney } from '../../utils';
-import { formatOtherPartyName } from '../../utils/appointments';
+import { formatDateTime, formatMoney, formatPersonName } from '../../utils';
 import { styles } from './styles';
 
 interface RequestCardProps {
@@ -20,7 +19,7 @@ export function RequestCard({ appointment, now, onPress }: RequestCardProps) {
     <Card style={styles.card}>
       <ListRow
         leading={<Avatar name={client.fullName} photoUrl={client.photoUrl} />}
-        title={formatOtherPartyName(appointment, 'dietitian')}
+        title={formatPersonName(client)}
         subtitle={`${formatDateTime(start)}\n${t(`common.mode.${mode}`)} · ${formatMoney(price)}`}
         onPress={onPress}
       />

@@ -16,5 +16,5 @@ export const styles = StyleSheet.create({
   },
   range: { paddingTop: spacing.md, paddingBottom: spacing.sm, borderTopWidth: 1, borderTopColor: colors.border },
   invalidRange: { paddingLeft: spacing.sm, borderLeftWidth: 3, borderLeftColor: colors.danger },
-  slots: { gap: 6 },
+  slots: { gap: 6, paddingVertical: spacing.xs },
 });

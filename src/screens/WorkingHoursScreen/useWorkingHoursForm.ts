@@ -31,7 +31,7 @@ export function useWorkingHoursForm(savedHours: WeeklyHours, isOnboarding: boole
       form.resetForm({ values: hours });
       if (conflictingAppointments.length > 0) {
         setConflicts(conflictingAppointments);
-      } else if (isOnboarding) {
+      } else if (isOnboarding && navigation.isFocused()) {
         navigation.navigate('Publish', { isOnboarding });
       } else {
         showMessage(t('workingHours.saved'));

@@ -4,14 +4,13 @@ import { useDeleteLedgerEntry, type LedgerEntry } from '../../api/ledger';
 import { useConfirm, useSnackbar } from '../../components';
 import { formatMoney } from '../../utils';
 
-/** Returns a function that asks, deletes the entry, and then calls `onDeleted`. */
-export function useConfirmEntryDeletion(onDeleted?: () => void) {
+export function useRemoveEntry(onRemoved?: () => void) {
   const { t } = useTranslation();
   const confirm = useConfirm();
   const { showMessage, showError } = useSnackbar();
   const deletion = useDeleteLedgerEntry();
 
-  return async (entry: LedgerEntry) => {
+  async function removeEntry(entry: LedgerEntry) {
     const isConfirmed = await confirm({
       title: t('finance.entry.deleteTitle'),
       message: t('finance.entry.deleteMessage', { amount: formatMoney(entry.amount) }),
@@ -24,9 +23,11 @@ export function useConfirmEntryDeletion(onDeleted?: () => void) {
     try {
       await deletion.mutateAsync(entry.id);
       showMessage(t('finance.entry.deleted'));
-      onDeleted?.();
+      onRemoved?.();
     } catch (error) {
       showError(error);
     }
-  };
+  }
+
+  return { removeEntry, isRemoving: deletion.isPending };
 }
