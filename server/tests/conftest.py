@@ -2,6 +2,7 @@ from dataclasses import replace
 
 import httpx
 import pytest
+from fastapi import BackgroundTasks
 from sqlalchemy import event
 
 from dev.adapters import create_dev_adapters
@@ -18,8 +19,12 @@ from kivam.auth.sessions import create_session
 from kivam.auth.verifications import record_verification
 from kivam.core.context import AppContext
 from kivam.core.database import Database
+from kivam.files.cleanup import FileCleaner
+from kivam.models import User
+from kivam.users.deletion import erase_account
 from tests.support.clock import FrozenClock
 from tests.support.factory import Factory
+from tests.support.locks import start_blocked_request
 
 
 @pytest.fixture(scope="session")
@@ -127,6 +132,11 @@ async def dietitian(factory):
 
 
 @pytest.fixture
+async def record(factory, client, dietitian):
+    return await factory.make_record(client, dietitian)
+
+
+@pytest.fixture
 async def client_api(sign_in, client):
     return await sign_in(client)
 
@@ -147,3 +157,17 @@ def executed_statements(database):
     event.listen(database.engine.sync_engine, "before_cursor_execute", record_statement)
     yield statements
     event.remove(database.engine.sync_engine, "before_cursor_execute", record_statement)
+
+
+@pytest.fixture
+def send_during_deletion(context, database, clock):
+    """Run `request` against an uncommitted deletion of `user`, and return its response after the commit."""
+
+    async def send_request(user, request):
+        async with database.begin_transaction() as session:
+            cleaner = FileCleaner(context, BackgroundTasks())
+            await erase_account(session, cleaner, user=await session.get(User, user.id), now=clock.now)
+            task = await start_blocked_request(session, request)
+        return await task
+
+    return send_request

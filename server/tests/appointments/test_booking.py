@@ -32,12 +32,18 @@ async def test_bookings_of_one_pair_share_one_unconfirmed_record(client_api, cli
     assert (record.client_id, record.dietitian_id, record.has_confirmed_booking) == (client.id, dietitian.id, False)
 
 
+@pytest.mark.parametrize(("typed_note", "expected_note"), [(" diyabet ", "diyabet"), ("  ", None)])
+async def test_note_is_trimmed(client_api, dietitian, typed_note, expected_note):
+    response = await client_api.post("/appointments", json=build_booking(dietitian, note=typed_note))
+
+    assert response.json()["note"] == expected_note
+
+
 async def test_note_is_stored_encrypted(client_api, dietitian, database):
-    response = await client_api.post("/appointments", json=build_booking(dietitian, note=" diyabet "))
+    await client_api.post("/appointments", json=build_booking(dietitian, note="diyabet"))
 
     async with database.begin_transaction() as session:
         stored_note = (await session.exec(text("SELECT note FROM appointments"))).scalar_one()
-    assert response.json()["note"] == "diyabet"
     assert b"diyabet" not in stored_note
 
 

@@ -55,7 +55,9 @@ async def test_appointment_of_another_pair_is_not_found(client_api, dietitian_ap
         ("dietitian", "declined", "2027-03-03 10:00", []),
     ],
 )
-async def test_allowed_actions(sign_in, factory, client, dietitian, role, status, start, expected_actions):
+async def test_allowed_actions_follow_the_role_status_and_time(
+    sign_in, factory, client, dietitian, role, status, start, expected_actions
+):
     appointment = await factory.make_appointment(client, dietitian, start, status=AppointmentStatus(status))
     api = await sign_in(client if role == "client" else dietitian)
 

@@ -53,13 +53,16 @@ async def test_released_time_loses_its_reminders_and_room(post_action, pending_a
     assert [room.is_revoked for room in await factory.find_rows(Room)] == [True]
 
 
-async def test_completion_keeps_the_room(post_action, pending_appointment, factory, clock):
+@pytest.mark.parametrize(("action", "expected_revoked"), [("complete", False), ("no_show", True)])
+async def test_only_a_completed_outcome_keeps_the_room(
+    post_action, pending_appointment, factory, clock, action, expected_revoked
+):
     await post_action("dietitian", "confirm", pending_appointment)
     clock.now = pending_appointment.start
 
-    await post_action("dietitian", "complete", pending_appointment)
+    await post_action("dietitian", action, pending_appointment)
 
-    assert [room.is_revoked for room in await factory.find_rows(Room)] == [False]
+    assert [room.is_revoked for room in await factory.find_rows(Room)] == [expected_revoked]
 
 
 async def test_completion_records_income_on_the_istanbul_date(post_action, factory, client, dietitian, clock):

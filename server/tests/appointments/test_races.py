@@ -1,7 +1,9 @@
 import asyncio
 from collections import Counter
 
+from kivam.appointments.booking import request_appointment
 from kivam.appointments.jobs import decline_overdue_requests
+from kivam.appointments.schemas import AppointmentCreate
 from kivam.availability.service import lock_profile
 from kivam.models import Appointment, AppointmentStatus, Block, LedgerEntry, Reminder
 from tests.support.appointments import build_booking, get_outcome, list_notifications, reload_appointment
@@ -86,3 +88,17 @@ async def test_one_of_two_cancellations_wins(post_action, factory, client, dieti
 
     assert sorted(response.status_code for response in responses) == [200, 409]
     assert len(await list_notifications(factory)) == 1
+
+
+async def test_reschedule_sees_a_booking_that_the_client_made_first(
+    post_action, factory, database, client, dietitian, clock
+):
+    appointment = await factory.make_appointment(client, dietitian)
+    booking = AppointmentCreate(**build_booking(await factory.make_dietitian(), "2027-03-10 14:00"))
+
+    async with database.begin_transaction() as session:
+        await request_appointment(session, client_id=client.id, data=booking, now=clock.now)
+        request = post_action("client", "reschedule", appointment, start=booking.start.isoformat())
+        reschedule = await start_blocked_request(session, request)
+
+    assert get_outcome(await reschedule) == (409, "client_overlap")

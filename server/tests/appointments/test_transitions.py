@@ -61,7 +61,9 @@ async def test_outcome_of_each_role_action_and_status(post_action, factory, clie
         ("dietitian", "no_show", "2027-03-03 10:00:00", (200, "no_show")),
     ],
 )
-async def test_time_limit(post_action, factory, client, dietitian, clock, role, action, now, expected_outcome):
+async def test_action_is_refused_only_outside_its_time_limit(
+    post_action, factory, client, dietitian, clock, role, action, now, expected_outcome
+):
     status = AppointmentStatus.PENDING if action == "confirm" else AppointmentStatus.CONFIRMED
     appointment = await factory.make_appointment(client, dietitian, "2027-03-03 10:00", status=status)
     clock.now = parse_istanbul(now)

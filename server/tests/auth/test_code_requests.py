@@ -2,6 +2,7 @@ import asyncio
 
 import pytest
 
+from kivam.auth.jobs import delete_expired_rows
 from kivam.models import Locale, VerificationAction, VerificationCode
 
 pytestmark = pytest.mark.usefixtures("code_store")
@@ -99,6 +100,19 @@ async def test_thirty_first_code_in_a_day_is_rate_limited(api, clock):
     response = await request_code(api)
 
     assert (response.json()["code"], response.headers["Retry-After"]) == ("rate_limited", str(19 * 3600))
+
+
+@pytest.mark.parametrize(("elapsed_seconds", "expected_code_count"), [(0, 1), (1, 0)])
+@pytest.mark.parametrize("code_store", ["postgres"], indirect=True)
+async def test_cleanup_keeps_a_code_for_the_day_that_the_limits_count(
+    api, app, factory, clock, elapsed_seconds, expected_code_count
+):
+    await request_code(api)
+    clock.advance_time(days=1, seconds=elapsed_seconds)
+
+    await delete_expired_rows(app.state.context)
+
+    assert len(await factory.find_rows(VerificationCode)) == expected_code_count
 
 
 async def test_sign_in_limit_does_not_block_signed_in_actions(api, client_api, client, clock):

@@ -48,6 +48,14 @@ async def test_cleanup_deletes_expired_sessions(client_api, context, factory, cl
     assert await factory.find_rows(UserSession) == []
 
 
+async def test_cleanup_keeps_a_current_session(client_api, context, clock):
+    clock.advance_time(days=89)
+
+    await delete_expired_rows(context)
+
+    assert (await client_api.get("/users/me")).status_code == 200
+
+
 async def test_verifying_a_code_authorizes_its_action(client_api, client):
     body = {"phone": client.phone, "action": "change_phone"}
     await client_api.post("/auth/code", json=body)

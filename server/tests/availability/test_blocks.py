@@ -3,6 +3,7 @@ import asyncio
 import pytest
 
 from kivam.models import Appointment, Block
+from tests.support.appointments import build_booking
 from tests.support.clock import parse_istanbul
 
 
@@ -12,8 +13,7 @@ async def post_block(api, start="2027-03-03 10:00", end="2027-03-03 12:00", **fi
 
 
 async def post_booking(api, dietitian, start="2027-03-03 10:00"):
-    body = {"dietitianId": str(dietitian.id), "start": parse_istanbul(start).isoformat(), "mode": "online"}
-    return await api.post("/appointments", json=body)
+    return await api.post("/appointments", json=build_booking(dietitian, start))
 
 
 def list_conflict_ids(response):

@@ -26,23 +26,32 @@ class Practice:
 
 
 @pytest.fixture
-async def practice(factory, sign_in, client, dietitian):
-    """A client and a dietitian with one resource of each kind. The ticket is the client's."""
-    apis = {user.role: await sign_in(user, *VerificationAction) for user in (client, dietitian)}
-    ids = {
-        "dietitian_id": str(dietitian.id),
-        "appointment_id": str((await factory.make_appointment(client, dietitian)).id),
-        "record_id": str((await factory.make_record(client, dietitian)).id),
-        "note_id": str(uuid4()),
-        "program_id": str(uuid4()),
-        "entry_id": str(uuid4()),
-        "month": "2027-03",
-        "document": "terms",
-        "name": f"{uuid4().hex}.jpg",
-    }
-    for route_name, id_name in CREATING_ROUTES.items():
-        response = (await call_route(apis["dietitian"], route_name, ids)).raise_for_status()
-        if id_name:
-            ids[id_name] = response.json()["id"]
-    ids["ticket_id"] = (await call_route(apis["client"], "POST /tickets", ids)).json()["id"]
-    return Practice(apis, ids)
+def create_practice(factory, sign_in, client, dietitian):
+    """Return a function that gives `client` and `dietitian` one resource of each kind. The ticket is the client's."""
+
+    async def create_resources():
+        apis = {user.role: await sign_in(user, *VerificationAction) for user in (client, dietitian)}
+        ids = {
+            "dietitian_id": str(dietitian.id),
+            "appointment_id": str((await factory.make_appointment(client, dietitian)).id),
+            "record_id": str((await factory.make_record(client, dietitian)).id),
+            "note_id": str(uuid4()),
+            "program_id": str(uuid4()),
+            "entry_id": str(uuid4()),
+            "month": "2027-03",
+            "document": "terms",
+            "name": f"{uuid4().hex}.jpg",
+        }
+        for route_name, id_name in CREATING_ROUTES.items():
+            response = (await call_route(apis["dietitian"], route_name, ids)).raise_for_status()
+            if id_name:
+                ids[id_name] = response.json()["id"]
+        ids["ticket_id"] = (await call_route(apis["client"], "POST /tickets", ids)).json()["id"]
+        return Practice(apis, ids)
+
+    return create_resources
+
+
+@pytest.fixture
+async def practice(create_practice):
+    return await create_practice()

@@ -142,3 +142,10 @@ async def test_two_workers_send_one_sms(confirm_booking, context, clock):
     await asyncio.gather(send_sms_fallbacks(context), send_sms_fallbacks(context))
 
     assert [message.text for message in context.adapters.sms_sender.messages] == [CONFIRMATION_TEXT]
+
+
+async def test_deleted_user_gets_no_sms(confirm_booking, run_job_after, factory, client, clock):
+    await confirm_booking()
+    await factory.save_row(client.sqlmodel_update({"phone": None, "deleted_at": clock.now}))
+
+    assert await run_job_after(minutes=2) == []

@@ -6,11 +6,6 @@ from tests.programs.support import build_days
 
 
 @pytest.fixture
-async def record(factory, client, dietitian):
-    return await factory.make_record(client, dietitian)
-
-
-@pytest.fixture
 def program_path():
     return f"/programs/{uuid4()}"
 

@@ -1,4 +1,5 @@
 import asyncio
+from uuid import uuid4
 
 import pytest
 
@@ -98,3 +99,13 @@ async def test_save_names_the_invalid_field(put_program, changes, expected_field
     response = await put_program(**changes)
 
     assert (response.status_code, response.json()["fields"]) == (422, expected_fields)
+
+
+async def test_edit_keeps_the_days_of_another_program(put_program, dietitian_api, program_body):
+    other_path = f"/programs/{uuid4()}"
+    await dietitian_api.put(other_path, json=program_body)
+    await put_program()
+
+    await put_program(days=[])
+
+    assert (await dietitian_api.get(other_path)).json()["days"] == program_body["days"]

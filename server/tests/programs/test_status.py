@@ -71,3 +71,12 @@ async def test_dietitian_reads_when_the_pdf_was_exported(put_program, dietitian_
     await dietitian_api.put(f"/files{program_path}/pdf", files=PDF_FILES)
 
     assert (await dietitian_api.get(program_path)).json()["pdfExportedAt"] == "2027-03-01T04:00:00Z"
+
+
+async def test_deleting_a_draft_keeps_other_pdfs(put_program, dietitian_api, program_path):
+    await dietitian_api.put("/files/reports/2027-03/pdf", files=PDF_FILES)
+    await put_program()
+
+    await dietitian_api.delete(program_path)
+
+    assert (await dietitian_api.get("/files/reports/2027-03/pdf")).status_code == 200

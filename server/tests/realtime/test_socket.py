@@ -2,11 +2,12 @@ from uuid import uuid4
 
 import pytest
 
-from kivam.models import Notification, Room, SupportTicket
+from kivam.models import Mode, Notification, Room, SupportTicket
 from kivam.realtime import router
 from kivam.realtime.events import CHANNEL
 from kivam.realtime.listener import APPLICATION_NAME
 from kivam.realtime.service import publish_event
+from tests.contract.routes import PROGRAM
 from tests.support.servers import (
     build_handshake,
     connect_socket,
@@ -35,13 +36,13 @@ async def socket(server, client_api):
 def publish_change(database):
     """Return a function that commits an event for a user, and returns the message that their socket should get."""
 
-    async def publish(user):
+    async def commit_event(user):
         resource_id = uuid4()
         async with database.begin_transaction() as session:
             await publish_event(session, user_ids=[user.id], resource="program", resource_id=resource_id)
         return build_change("program", resource_id)
 
-    return publish
+    return commit_event
 
 
 def build_change(resource, resource_id):
@@ -60,6 +61,26 @@ async def test_confirmation_sends_the_change_the_push_and_the_room_readiness(soc
         build_change("appointment", appointment.id),
         build_change("notification", notification.id),
     ]
+
+
+async def test_acting_party_gets_the_change_too(server, dietitian_api, confirm_booking):
+    async with open_socket(server, dietitian_api) as socket:
+        appointment = await confirm_booking(mode=Mode.IN_PERSON)
+
+        assert await receive_message(socket) == build_change("appointment", appointment.id)
+
+
+@pytest.mark.parametrize(("status", "is_sent"), [("draft", False), ("assigned", True)])
+async def test_client_gets_the_change_of_an_assigned_program_only(
+    socket, publish_change, dietitian_api, factory, client, dietitian, status, is_sent
+):
+    program_id, record = uuid4(), await factory.make_record(client, dietitian)
+    body = PROGRAM | {"recordId": str(record.id), "status": status}
+
+    (await dietitian_api.put(f"/programs/{program_id}", json=body)).raise_for_status()
+    later_change = await publish_change(client)
+
+    assert await receive_message(socket) == (build_change("program", program_id) if is_sent else later_change)
 
 
 async def test_ticket_reply_in_sql_reaches_the_socket(socket, factory, database, client, clock):

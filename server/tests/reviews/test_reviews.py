@@ -105,3 +105,11 @@ async def test_only_the_client_of_the_appointment_may_review(client_api, dietiti
     statuses = [(await api.put(path, json={"stars": 5})).status_code for api in (client_api, dietitian_api)]
 
     assert statuses == [404, 403]
+
+
+async def test_appointment_does_not_show_its_review_to_the_dietitian(make_review_sender, dietitian_api):
+    send_review = await make_review_sender()
+
+    appointment = (await send_review(stars=2)).json()
+
+    assert (await dietitian_api.get(f"/appointments/{appointment['id']}")).json()["review"] is None

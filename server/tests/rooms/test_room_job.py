@@ -6,7 +6,7 @@ import pytest
 from sqlalchemy import text
 
 from kivam.models import Mode, Room
-from kivam.rooms.jobs import claim_due_rooms, process_due_rooms
+from kivam.rooms.jobs import claim_due_rooms, process_due_rooms, process_room
 from tests.support.clock import parse_istanbul
 from tests.support.galene import FakeGalene
 
@@ -176,6 +176,18 @@ async def test_room_of_a_crashed_worker_is_created_after_its_lease(context, conf
     await process_due_rooms(context)
 
     assert await get_room_state(client_api, appointment) == ("confirmed", True)
+
+
+async def test_attempt_that_outlived_its_lease_does_not_replace_the_urls(context, confirm_booking, factory, clock):
+    await confirm_booking()
+    [expired_lease] = await claim_due_rooms(context)
+    clock.advance_time(minutes=1)
+    await process_due_rooms(context)
+    [room] = await factory.find_rows(Room)
+
+    await process_room(context, expired_lease)
+
+    assert await factory.find_rows(Room.guest_url) == [room.guest_url]
 
 
 async def test_one_failing_room_does_not_stop_the_others(context, galene, confirm_booking, factory, client_api):

@@ -1,6 +1,6 @@
 import pytest
 
-from tests.users.history import PROFILE_FIELDS, create_history
+from tests.support.history import PROFILE_FIELDS, create_history
 
 
 @pytest.fixture

@@ -1,10 +1,10 @@
 import pytest
-from sqlmodel import SQLModel
 
 from kivam.core.encryption import decrypt_bytes
 from kivam.models import DietitianProfile, Notification, Review, Role, User, VerificationAction
-from tests.users import history as markers
-from tests.users.history import find_markers
+from tests.support import history as markers
+from tests.support.history import find_markers
+from tests.support.tables import read_tables
 from tests.users.phone_verification import verify_phone
 
 pytestmark = pytest.mark.usefixtures("history")
@@ -21,26 +21,14 @@ def delete_account(sign_in):
 
 
 @pytest.fixture
-def read_tables(database):
-    """Return every table's rows by table name. The column types decrypt the encrypted values."""
-
-    async def read_rows_by_table():
-        async with database.engine.connect() as connection:
-            tables = SQLModel.metadata.tables
-            return {name: (await connection.execute(table.select())).all() for name, table in tables.items()}
-
-    return read_rows_by_table
-
-
-@pytest.fixture
-def dump_stored_data(read_tables, settings):
+def dump_stored_data(database, settings):
     """Return the decrypted content of every table and file as one text."""
 
     def read_file(path):
         return (decrypt_bytes(path.read_bytes()) if path.suffix == ".enc" else path.read_bytes()).decode()
 
     async def dump_tables_and_files():
-        values = [str(value) for rows in (await read_tables()).values() for row in rows for value in row]
+        values = [str(value) for rows in (await read_tables(database)).values() for row in rows for value in row]
         return "\n".join(values + [read_file(path) for path in settings.file_directory.iterdir()])
 
     return dump_tables_and_files
@@ -50,11 +38,11 @@ async def test_search_finds_every_marker_before_a_deletion(dump_stored_data):
     assert find_markers(await dump_stored_data()) == markers.ALL_MARKERS
 
 
-async def test_history_covers_every_table(sign_in, client, read_tables):
+async def test_history_covers_every_table(sign_in, client, database):
     """A new table fails this test until `create_history` fills it, which subjects it to the searches below."""
     await sign_in(client, VerificationAction.DELETE_ACCOUNT)
 
-    assert [name for name, rows in (await read_tables()).items() if not rows] == ["verification_codes"]
+    assert [name for name, rows in (await read_tables(database)).items() if not rows] == ["verification_codes"]
 
 
 async def test_no_table_or_file_keeps_the_name_or_phone(delete_account, dump_stored_data, factory, user):
@@ -78,18 +66,20 @@ async def test_dietitian_deletion_leaves_only_the_clients_own_texts(delete_accou
     assert find_markers(await dump_stored_data()) == markers.CLIENT_MARKERS
 
 
-async def test_health_tables_are_emptied(delete_account, read_tables, user):
+async def test_health_tables_are_emptied(delete_account, database, user):
     await delete_account(user)
 
-    tables = await read_tables()
+    tables = await read_tables(database)
     health_table_names = ["client_records", "measurements", "notes", "programs", "program_days", "meals"]
     assert [name for name in health_table_names if tables[name]] == []
 
 
-async def test_only_anonymous_rows_still_refer_to_the_user(delete_account, read_tables, user):
+async def test_only_anonymous_rows_still_refer_to_the_user(delete_account, database, user):
     await delete_account(user)
 
-    table_names = {name for name, rows in (await read_tables()).items() if any(user.id in tuple(row) for row in rows)}
+    table_names = {
+        name for name, rows in (await read_tables(database)).items() if any(user.id in tuple(row) for row in rows)
+    }
     assert table_names == {"users", "appointments"} | ({"reviews"} if user.role is Role.CLIENT else set())
 
 

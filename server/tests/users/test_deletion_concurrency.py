@@ -1,30 +1,15 @@
 import pytest
 
+from dev.fakes.code_store import FIXED_CODE
 from kivam.appointments.booking import request_appointment
 from kivam.appointments.schemas import AppointmentCreate
-from kivam.files.cleanup import FileCleaner
-from kivam.models import Appointment, ClientRecord, SupportTicket, User, VerificationAction
-from kivam.users.deletion import erase_account
+from kivam.models import Appointment, AppointmentStatus, ClientRecord, SupportTicket, User, VerificationAction
 from tests.support.locks import start_blocked_request
 
 
 @pytest.fixture
 def booking_body(dietitian):
     return {"dietitianId": str(dietitian.id), "start": "2027-03-03T10:00:00+03:00", "mode": "online", "note": "PCOS"}
-
-
-@pytest.fixture
-def send_during_deletion(context, database, clock):
-    """Run `request` against an uncommitted deletion of `user`, and return its response after the commit."""
-
-    async def send_request(user, request):
-        async with database.begin_transaction() as session:
-            cleaner = FileCleaner(context, background_tasks=None)
-            await erase_account(session, cleaner, user=await session.get(User, user.id), now=clock.now)
-            task = await start_blocked_request(session, request)
-        return await task
-
-    return send_request
 
 
 async def test_deletion_erases_a_booking_that_commits_first(
@@ -59,3 +44,21 @@ async def test_rename_during_a_deletion_restores_no_name(send_during_deletion, f
     await send_during_deletion(client, client_api.patch("/users/me", json={"fullName": "Deniz Kaya"}))
 
     assert [user.full_name for user in await factory.find_rows(User)] == [""]
+
+
+async def test_review_during_the_deletion_of_its_author_is_refused(
+    send_during_deletion, factory, client_api, client, dietitian
+):
+    appointment = await factory.make_appointment(
+        client, dietitian, "2027-02-20 10:00", status=AppointmentStatus.COMPLETED
+    )
+    request = client_api.put(f"/appointments/{appointment.id}/review", json={"stars": 5, "comment": "Harika"})
+
+    assert (await send_during_deletion(client, request)).status_code == 404
+
+
+async def test_sign_in_during_a_deletion_gets_no_session(send_during_deletion, api, client):
+    await api.post("/auth/code", json={"phone": client.phone})
+    request = api.post("/auth/verify", json={"phone": client.phone, "code": FIXED_CODE})
+
+    assert (await send_during_deletion(client, request)).json()["user"] is None

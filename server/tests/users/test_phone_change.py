@@ -67,7 +67,7 @@ async def test_change_revokes_only_the_users_other_sessions(verified_api, client
     assert statuses == [200, 401, 200]
 
 
-async def test_retry_succeeds(verified_api):
+async def test_retried_change_succeeds(verified_api):
     await change_phone(verified_api)
 
     assert (await change_phone(verified_api)).status_code == 200
