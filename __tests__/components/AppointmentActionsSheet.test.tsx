@@ -1,13 +1,12 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { AppointmentActionsSheet } from '../../src/components/appointments';
 import { dietitian, getRequestBodies, renderWithProviders, server, setServerTime, TEST_NOW } from '../support';
 import { APPOINTMENT_URL, createConfirmedSession, createRequest } from '../support/appointments';
+import { pressButton } from '../support/controls';
 
 const ACTION_LABELS = ['Confirm', 'Decline', 'Complete', 'No-show', 'Book a follow-up', 'Cancel appointment'];
 const AFTER_START = '2027-03-03T10:30:00+03:00';
-
-const pressButton = async (name) => userEvent.press(await screen.findByRole('button', { name }));
 
 async function renderSheet(appointment, now) {
   const onDismiss = jest.fn();

@@ -1,6 +1,7 @@
-import { act, screen, userEvent } from '@testing-library/react-native';
+import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
+import { navigationRef } from '../../src/navigation';
 import {
   client,
   createErrorBody,
@@ -21,11 +22,11 @@ import {
   createConfirmedSession,
   RECORD_ID,
 } from '../support/appointments';
+import { pressButton } from '../support/controls';
 
 const CANCEL_URL = `${APPOINTMENT_URL}/cancel`;
 
 const getButton = (name) => screen.getByRole('button', { name });
-const pressButton = async (name) => userEvent.press(await screen.findByRole('button', { name }));
 
 async function renderDetail(appointment, { user = client, params = {} } = {}) {
   server.onGet(APPOINTMENT_URL).reply(200, appointment);
@@ -94,6 +95,35 @@ describe('for a client', () => {
 
     expect(await screen.findByText('Appointment cancelled')).toBeOnTheScreen();
     expect(screen.getByText('You cancelled this appointment')).toBeOnTheScreen();
+  });
+
+  test('the cancel sheet closes when a cancellation succeeded but its response was lost', async () => {
+    await renderDetail(createAppointment());
+    server.onPost(CANCEL_URL).timeout();
+    await pressButton('Cancel appointment');
+    server.onGet(APPOINTMENT_URL).reply(200, createAppointment({ status: 'cancelled_by_client', actionWindows: [] }));
+
+    await pressButton('Yes, cancel it');
+
+    expect(await screen.findByText('You cancelled this appointment')).toBeOnTheScreen();
+    await waitFor(() => expect(screen.queryByText('Cancel this booking?')).not.toBeOnTheScreen());
+  });
+
+  test('an open cancel sheet does not carry over to another appointment', async () => {
+    await renderDetail(createAppointment());
+    server.onGet('/appointments/other').reply(200, createAppointment({ id: 'other', note: 'Another visit' }));
+    await pressButton('Cancel appointment');
+
+    act(() => navigationRef.navigate('AppointmentDetail', { appointmentId: 'other' }));
+
+    await screen.findByText('Another visit');
+    expect(screen.queryByText('Cancel this booking?')).not.toBeOnTheScreen();
+  });
+
+  test.each(['declined', 'cancelled_by_client', 'cancelled_by_dietitian'])('%s shows no fee', async (status) => {
+    await renderDetail(createAppointment({ status, actionWindows: [] }));
+
+    expect(screen.queryByText('₺800')).not.toBeOnTheScreen();
   });
 
   test('Book again keeps the dietitian and the mode', async () => {

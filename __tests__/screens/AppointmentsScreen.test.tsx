@@ -1,7 +1,8 @@
 import { act, screen, userEvent } from '@testing-library/react-native';
 
-import { createPage, getCurrentRoute, renderScreen, server } from '../support';
-import { APPOINTMENT_ID, createActionWindow, createAppointment } from '../support/appointments';
+import { createPage, getCurrentRoute, renderScreen, server, setServerTime } from '../support';
+import { APPOINTMENT_ID, APPOINTMENT_URL, createActionWindow, createAppointment } from '../support/appointments';
+import { pressButton } from '../support/controls';
 
 const completedAppointment = createAppointment({
   id: 'completed',
@@ -10,8 +11,12 @@ const completedAppointment = createAppointment({
   actionWindows: [createActionWindow('review')],
 });
 
-function renderLists({ upcoming = [], past = [] }) {
+function serveLists({ upcoming = [], past = [] }) {
   server.onGet('/appointments').reply(({ params }) => [200, createPage(params.period === 'past' ? past : upcoming)]);
+}
+
+function renderLists(lists) {
+  serveLists(lists);
   return renderScreen('Appointments');
 }
 
@@ -30,10 +35,18 @@ test('a client with only past appointments is told that none is upcoming', async
   expect(await screen.findByText('No upcoming appointments')).toBeOnTheScreen();
 });
 
+test('with nothing upcoming, the last session opens from Upcoming', async () => {
+  await renderLists({ past: [completedAppointment] });
+
+  await pressButton(/Completed$/);
+
+  expect(getCurrentRoute()).toEqual({ name: 'AppointmentDetail', params: { appointmentId: 'completed' } });
+});
+
 test('an upcoming appointment opens its detail', async () => {
   await renderLists({ upcoming: [createAppointment()] });
 
-  const name = 'Dt. Elif Aydın, Wednesday 3 March, 10:00, In person, Confirmed';
+  const name = 'Dyt. Elif Aydın, Wednesday 3 March, 10:00, In person, Confirmed';
   await userEvent.press(await screen.findByRole('button', { name }));
 
   expect(getCurrentRoute()).toEqual({ name: 'AppointmentDetail', params: { appointmentId: APPOINTMENT_ID } });
@@ -47,6 +60,37 @@ test('a listed appointment opens offline', async () => {
   await userEvent.press(card);
 
   expect(await screen.findByText('Gazi Bul. No: 12, Karşıyaka, İzmir')).toBeOnTheScreen();
+});
+
+test('a detail that was opened before a confirmation shows the confirmed copy offline', async () => {
+  const request = createAppointment({ status: 'pending', clinicAddress: null });
+  server.onGet(APPOINTMENT_URL).reply(200, request);
+  const { device } = await renderLists({ upcoming: [request] });
+  await pressButton(/Pending$/);
+  await screen.findByText(/clinic address appears/);
+  serveLists({ upcoming: [createAppointment()] });
+  await pressButton('Back');
+  await screen.findByRole('button', { name: /Confirmed$/ });
+  act(() => device.setConnected(false));
+
+  await pressButton(/Confirmed$/);
+
+  expect(await screen.findByText('Gazi Bul. No: 12, Karşıyaka, İzmir')).toBeOnTheScreen();
+});
+
+test('a call that starts at midnight can be joined from the list the evening before', async () => {
+  setServerTime('2027-03-02T23:55:00+03:00');
+  const call = createAppointment({
+    mode: 'online',
+    start: '2027-03-03T00:00:00+03:00',
+    joinOpensAt: '2027-03-02T23:50:00+03:00',
+    joinClosesAt: '2027-03-03T01:30:00+03:00',
+    isRoomReady: true,
+  });
+
+  await renderLists({ upcoming: [call] });
+
+  expect(await screen.findByRole('button', { name: 'Join call' })).toBeEnabled();
 });
 
 test('Past marks a completed appointment without a review', async () => {

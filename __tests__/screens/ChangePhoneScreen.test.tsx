@@ -4,11 +4,14 @@ import {
   client,
   createErrorBody,
   enterCode,
+  getCurrentRoute,
   getRequestBodies,
   renderScreen,
   requireVerification,
   server,
 } from '../support';
+import { pressButton } from '../support/controls';
+import { deferReply, leaveAndDiscard } from '../support/deferredReply';
 
 const URL = '/users/me/phone';
 const NEW_PHONE = '+905339998877';
@@ -73,4 +76,16 @@ test('a number of another account is named as taken', async () => {
   await submitPhone();
 
   expect(await screen.findByRole('alert')).toHaveTextContent('Another account uses this number.');
+});
+
+test('a response that arrives after leaving does not close the open screen', async () => {
+  const sendReply = deferReply(server.onPut(URL));
+  await submitPhone();
+  await leaveAndDiscard();
+  await pressButton(/Support & Legal/);
+
+  await sendReply(200, { ...client, phone: NEW_PHONE });
+
+  await screen.findByText(/Your number is now/);
+  expect(getCurrentRoute().name).toBe('Support');
 });

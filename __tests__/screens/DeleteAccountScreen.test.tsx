@@ -1,4 +1,4 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { createAccountStorage } from '../../src/offline/accountStorage';
 import {
@@ -11,8 +11,7 @@ import {
   requireVerification,
   server,
 } from '../support';
-
-const pressButton = (name: string) => userEvent.press(screen.getByRole('button', { name }));
+import { pressButton } from '../support/controls';
 
 /** Returns a function that lists the phone's stored keys of the account. */
 async function confirmDeletion() {

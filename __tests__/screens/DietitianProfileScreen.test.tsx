@@ -16,7 +16,7 @@ async function renderProfile(fields = {}, reviews = [review]) {
   server.onGet('/dietitians/dietitian-1').reply(200, createPublicDietitian(fields));
   server.onGet('/dietitians/dietitian-1/reviews').reply(200, createPage(reviews));
   await renderScreen('DietitianProfile', { params });
-  await screen.findByRole('heading', { name: 'Dt. Elif Aydın' });
+  await screen.findByRole('heading', { name: 'Dyt. Elif Aydın' });
 }
 
 test.each([
@@ -64,6 +64,12 @@ test('Book is disabled without a free slot', async () => {
   await renderProfile({ firstSlot: null });
 
   expect(screen.getByRole('button', { name: 'Book' })).toBeDisabled();
+});
+
+test('a cached first slot that has passed is not shown', async () => {
+  await renderProfile({ firstSlot: '2027-02-28T10:00:00+03:00' });
+
+  expect(screen.queryByText('First available')).not.toBeOnTheScreen();
 });
 
 test('a withdrawn profile cannot be booked', async () => {

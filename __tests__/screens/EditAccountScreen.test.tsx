@@ -1,6 +1,8 @@
 import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 
 import { client, createErrorBody, getCurrentRoute, getRequestBodies, renderScreen, server } from '../support';
+import { pressButton } from '../support/controls';
+import { deferReply, leaveAndDiscard } from '../support/deferredReply';
 
 async function saveName(fullName: string) {
   await renderScreen('EditAccount');
@@ -35,4 +37,16 @@ test('a failed save keeps the typed name', async () => {
 
   expect(await screen.findByRole('alert')).toBeOnTheScreen();
   expect(screen.getByLabelText('Full name')).toHaveDisplayValue('Deniz Kaya');
+});
+
+test('a response that arrives after leaving does not close the open screen', async () => {
+  const sendReply = deferReply(server.onPatch('/users/me'));
+  await saveName('Deniz Kaya');
+  await leaveAndDiscard();
+  await pressButton(/Support & Legal/);
+
+  await sendReply(200, { ...client, fullName: 'Deniz Kaya' });
+
+  await screen.findByText('Your name is updated.');
+  expect(getCurrentRoute().name).toBe('Support');
 });

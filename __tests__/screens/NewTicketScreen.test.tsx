@@ -1,9 +1,9 @@
-import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { createErrorBody, dietitian, getCurrentRoute, getRequestBodies, renderScreen, server } from '../support';
+import { pressButton } from '../support/controls';
+import { deferReply, leaveAndDiscard } from '../support/deferredReply';
 import { openTicket } from '../support/tickets';
-
-const pressButton = async (name: string) => userEvent.press(await screen.findByRole('button', { name }));
 
 async function fillForm(subject = 'Camera', message = 'My camera stays off.') {
   await renderScreen('NewTicket');
@@ -47,6 +47,18 @@ test('leaving with typed text asks first', async () => {
   await pressButton('Back');
 
   expect(await screen.findByText('Discard changes?')).toBeOnTheScreen();
+});
+
+test('a response that arrives after leaving does not replace the open screen', async () => {
+  const sendReply = deferReply(server.onPost('/tickets'));
+  await fillForm();
+  await pressButton('Send');
+  await leaveAndDiscard();
+
+  await sendReply(201, openTicket);
+
+  await screen.findByText('We received your ticket.');
+  expect(getCurrentRoute().name).toBe('Account');
 });
 
 test('a ticket from an appointment is prefilled and linked', async () => {

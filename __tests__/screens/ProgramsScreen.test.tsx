@@ -2,7 +2,8 @@ import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { i18n } from '../../src/i18n';
 import { createErrorBody, createPage, getCurrentRoute, renderScreen, server, setServerTime } from '../support';
-import { pressButton, PROGRAM_URL } from '../support/programEditor';
+import { pressButton } from '../support/controls';
+import { PROGRAM_URL } from '../support/programEditor';
 import { BREAKFAST, createProgram, LUNCH } from '../support/programs';
 
 const DISCLAIMER = i18n.t('common.medicalDisclaimer', { lng: 'en' });

@@ -2,6 +2,7 @@ import { act, fireEvent, screen, userEvent } from '@testing-library/react-native
 
 import { getRequestBodies, renderScreen, server, setServerTime } from '../support';
 import { APPOINTMENT_ID, APPOINTMENT_URL, createActionWindow, createAppointment } from '../support/appointments';
+import { pressButton } from '../support/controls';
 
 const REVIEW_URL = `${APPOINTMENT_URL}/review`;
 const EDIT_DEADLINE = '2027-03-10T12:00:00+03:00';
@@ -13,10 +14,8 @@ const rated = createAppointment({
   actionWindows: [createActionWindow('review', { closesAt: EDIT_DEADLINE })],
 });
 
-const pressButton = async (name) => userEvent.press(await screen.findByRole('button', { name }));
-
 function incrementStars() {
-  const slider = screen.getByRole('slider', { name: 'Rating' });
+  const slider = screen.getByRole('adjustable', { name: 'Rating' });
   return act(async () => fireEvent(slider, 'accessibilityAction', { nativeEvent: { actionName: 'increment' } }));
 }
 

@@ -2,6 +2,7 @@ import { screen, userEvent } from '@testing-library/react-native';
 
 import { createErrorBody, dietitian, getCurrentRoute, getRequestBodies, renderScreen, server } from '../support';
 import { APPOINTMENT_ID, APPOINTMENT_URL, createAppointment, createWednesdaySlots } from '../support/appointments';
+import { createSlots } from '../support/dietitians';
 
 const RESCHEDULE_URL = `${APPOINTMENT_URL}/reschedule`;
 const SLOTS_URL = `/dietitians/${dietitian.id}/slots`;
@@ -14,6 +15,15 @@ async function selectSlot(time) {
 }
 
 const submitSlot = () => userEvent.press(screen.getByRole('button', { name: 'Request new time' }));
+
+test('the strip opens on the day of the appointment', async () => {
+  server.onGet(APPOINTMENT_URL).reply(200, createAppointment());
+  server.onGet(SLOTS_URL).reply(200, createSlots({ '2027-03-01': ['15:00'], '2027-03-03': ['10:00'] }));
+
+  await renderScreen('Reschedule', { params: { appointmentId: APPOINTMENT_ID } });
+
+  expect(await screen.findByRole('radio', { name: '10:00' })).toBeOnTheScreen();
+});
 
 test('the chosen time is requested and the screen closes', async () => {
   server.onPost(RESCHEDULE_URL).reply(200, createAppointment({ status: 'pending' }));

@@ -1,11 +1,11 @@
-import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { createErrorBody, createPage, getCurrentRoute, renderScreen, server, setServerTime } from '../support';
+import { pressControl } from '../support/controls';
 import { createPublicDietitian, toSlotStart } from '../support/dietitians';
 
 const createResults = (items) => ({ ...createPage(items), totalCount: items.length });
 const getLastSearch = () => server.history.get.findLast((request) => request.url === '/dietitians').params;
-const pressByRole = async (role, name) => userEvent.press(await screen.findByRole(role, { name }));
 
 async function renderSearch(fields = {}) {
   server
@@ -43,8 +43,8 @@ test.each([
 ])('choosing from %s sends its parameter', async (buttonName, optionName, expectedParameters) => {
   await renderSearch();
 
-  await pressByRole('button', buttonName);
-  await pressByRole('radio', optionName);
+  await pressControl('button', buttonName);
+  await pressControl('radio', optionName);
 
   await waitFor(() => expect(getLastSearch()).toEqual({ sort: 'rating', ...expectedParameters }));
 });
@@ -52,19 +52,19 @@ test.each([
 test('the mode filter decides the price on a card', async () => {
   await renderSearch();
 
-  await pressByRole('button', 'Filters');
-  await pressByRole('radio', 'In person');
-  await pressByRole('button', 'Show 1 dietitian');
+  await pressControl('button', 'Filters');
+  await pressControl('radio', 'In person');
+  await pressControl('button', 'Show 1 dietitian');
 
   expect(await screen.findByText('₺800')).toBeOnTheScreen();
 });
 
 test('pressing an active chip removes its filter', async () => {
   await renderSearch();
-  await pressByRole('button', 'City');
-  await pressByRole('radio', 'Bursa');
+  await pressControl('button', 'City');
+  await pressControl('radio', 'Bursa');
 
-  await pressByRole('button', 'Remove filter Bursa');
+  await pressControl('button', 'Remove filter Bursa');
 
   await waitFor(() => expect(getLastSearch()).toEqual({ sort: 'rating' }));
 });
@@ -74,7 +74,7 @@ test('clearing the filters from the empty state restores the results', async () 
   fireEvent.changeText(screen.getByRole('searchbox'), 'nobody');
   await screen.findByText('No dietitians match');
 
-  await pressByRole('button', 'Clear filters');
+  await pressControl('button', 'Clear filters');
 
   expect(await screen.findByText('1 dietitian')).toBeOnTheScreen();
 });
@@ -92,7 +92,7 @@ test('typing does not render the cards again', async () => {
 test('a slot on a card opens Booking with that slot', async () => {
   await renderSearch();
 
-  await pressByRole('button', 'Book Elif Aydın: Tomorrow 10:00');
+  await pressControl('button', 'Book Elif Aydın: Tomorrow 10:00');
 
   expect(getCurrentRoute()).toEqual({
     name: 'Booking',
@@ -112,8 +112,8 @@ test('a new filter while offline does not show the previous results', async () =
   const { device } = await renderSearch();
   await act(async () => device.setConnected(false));
 
-  await pressByRole('button', 'City');
-  await pressByRole('radio', 'Bursa');
+  await pressControl('button', 'City');
+  await pressControl('radio', 'Bursa');
 
   expect(screen.queryByText('Karşıyaka, İzmir')).not.toBeOnTheScreen();
 });
@@ -123,7 +123,7 @@ test('Retry loads the results after a failure', async () => {
   server.onGet('/dietitians').reply(200, createResults([createPublicDietitian()]));
   await renderScreen('Search');
 
-  await pressByRole('button', 'Retry');
+  await pressControl('button', 'Retry');
 
   expect(await screen.findByText('1 dietitian')).toBeOnTheScreen();
 });

@@ -9,8 +9,7 @@ import {
   renderScreen,
   server,
 } from '../support';
-
-const pressButton = (name) => userEvent.press(screen.getByRole('button', { name }));
+import { pressButton } from '../support/controls';
 
 async function submitForm(roleName = 'I am a client') {
   await userEvent.press(screen.getByRole('radio', { name: roleName }));

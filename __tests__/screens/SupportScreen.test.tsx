@@ -1,7 +1,8 @@
 import { act, screen, userEvent } from '@testing-library/react-native';
 
 import { createErrorBody, createPage, getCurrentRoute, renderScreen, server } from '../support';
-import { answeredTicket } from '../support/tickets';
+import { pressButton } from '../support/controls';
+import { answeredTicket, openTicket } from '../support/tickets';
 
 test('a ticket shows its status and reply', async () => {
   server.onGet('/tickets').reply(200, createPage([answeredTicket]));
@@ -44,4 +45,22 @@ test('a listed ticket opens offline', async () => {
   await userEvent.press(ticketCard);
 
   expect(await screen.findByText(answeredTicket.message)).toBeOnTheScreen();
+});
+
+test('a ticket that was opened before its reply shows the reply offline', async () => {
+  server.onGet('/tickets').reply(200, createPage([openTicket]));
+  server.onGet(`/tickets/${openTicket.id}`).reply(200, openTicket);
+  const { device } = await renderScreen('Support');
+  await pressButton(/^Camera/);
+  await screen.findByText(/Our reply will appear here/);
+  await pressButton('Back');
+  server.onGet('/tickets').reply(200, createPage([answeredTicket]));
+  await act(async () => device.setConnected(false));
+  await act(async () => device.setConnected(true));
+  await screen.findByRole('button', { name: /^Camera, Answered/ });
+  await act(async () => device.setConnected(false));
+
+  await pressButton(/^Camera/);
+
+  expect(await screen.findByText(answeredTicket.reply)).toBeOnTheScreen();
 });

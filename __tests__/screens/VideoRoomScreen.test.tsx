@@ -1,8 +1,9 @@
-import { act, screen, userEvent } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { JOIN_SCRIPT } from '../../src/screens/VideoRoomScreen/joinScript';
 import { LOAD_TIMEOUT_MS, PREPARING_RETRY_DELAY_MS } from '../../src/screens/VideoRoomScreen/useCall';
 import { createErrorBody, createFakeDevice, getCurrentRoute, getRequestBodies, renderScreen, server } from '../support';
+import { pressButton } from '../support/controls';
 
 const JOIN_PATH = '/appointments/appointment-1/join';
 const ROOM_URL = 'https://video.test/group/room/?token=guest';
@@ -21,8 +22,6 @@ async function emitCallEvent(name) {
   const callView = await screen.findByTestId('call-view');
   await act(async () => callView.props[name]());
 }
-
-const pressButton = async (name) => userEvent.press(await screen.findByRole('button', { name }));
 
 beforeEach(() => {
   jest.useFakeTimers();

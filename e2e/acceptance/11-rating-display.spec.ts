@@ -23,7 +23,7 @@ test('rating display: the third review replaces "New" with the mean', async ({ p
   await page.getByRole('tab', { name: 'Appointments' }).click();
   await page.getByRole('tab', { name: 'Past' }).click();
   await page.getByRole('button', { name: /Elif Aydın.*Completed/ }).click();
-  const profileLink = page.getByRole('button', { name: /Dt\. Elif Aydın Karşıyaka/ });
+  const profileLink = page.getByRole('button', { name: /Dyt\. Elif Aydın Karşıyaka/ });
   const newBadge = page.getByText('New', { exact: true }).filter({ visible: true });
   await profileLink.click();
   await expect(newBadge.first()).toBeVisible();

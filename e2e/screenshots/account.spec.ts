@@ -53,7 +53,7 @@ test('ticket from an appointment', async ({ page, api, openApp, capture }) => {
   await openApp(page, { user: client, locale: 'tr' });
   await page.getByRole('tab', { name: 'Randevular' }).click();
   await pressButton(page, /Selin Arslan/);
-  await pressButton(page, 'Destekle iletişime geç');
+  await pressButton(page, /destekle iletişime geç/);
   await expect(page.getByRole('textbox', { name: 'Konu' })).toBeVisible();
   await capture('new-ticket-appointment');
   await pressButton(page, 'Gönder');
@@ -77,6 +77,32 @@ test.describe('states', () => {
     await forceOffline();
     await capture('account-offline');
   });
+
+  test('name without text', async ({ page, capture, forceOffline }) => {
+    await openAccount(page, ROWS.edit);
+    await page.getByRole('textbox', { name: 'Ad soyad' }).fill('');
+    await pressButton(page, 'Kaydet');
+    await capture('edit-invalid');
+    await forceOffline();
+    await capture('edit-offline');
+  });
+
+  for (const row of ['phone', 'deletion', 'support'] as const) {
+    test(`${row} offline`, async ({ page, capture, forceOffline }) => {
+      await openAccount(page, ROWS[row]);
+      await page.waitForLoadState('networkidle');
+      await forceOffline();
+      await capture(`${row}-offline`);
+    });
+  }
+
+  for (const state of ['loading', 'error']) {
+    test(`ticket ${state}`, async ({ page, capture, forceLoading, forceError }) => {
+      await (state === 'loading' ? forceLoading : forceError)(/^\/tickets\/.+/);
+      await openAccount(page, /^Bildirimler/, /Destek/);
+      await capture(`ticket-${state}`);
+    });
+  }
 
   test('phone change', async ({ page, capture }) => {
     await openAccount(page, ROWS.phone);

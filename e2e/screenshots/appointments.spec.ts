@@ -3,6 +3,7 @@ import { expect, test } from '../support/screenshots';
 const APPOINTMENTS_PATH = /^\/appointments/;
 
 const pressButton = (page, name) => page.getByRole('button', { name }).first().click();
+const goBack = (page) => page.getByRole('button', { name: 'Geri', exact: true }).last().click();
 const openList = (page) => page.getByRole('tab', { name: /Randevular|Appointments/ }).click();
 const openRequests = (page) => pressButton(page, /Bekleyen istek|Pending requests/);
 
@@ -119,6 +120,43 @@ test('error', async ({ page, demoClient, openApp, capture, forceError }) => {
 test('offline', async ({ page, demoClient, openApp, capture, forceOffline }) => {
   await openApp(page, { user: demoClient, locale: 'tr' });
   await openVisit(page);
+  await pressButton(page, 'Saati değiştir');
+  await page.getByRole('radio', { name: /:00/ }).last().click();
   await forceOffline();
+  await capture('reschedule-offline');
+  await goBack(page);
   await capture('detail-offline');
+  await goBack(page);
+  await capture('offline');
 });
+
+test('cancellation code', async ({ page, demoClient, openApp, capture }) => {
+  await openApp(page, { user: demoClient, locale: 'tr' });
+  await CLIENT_VIEWS.cancel(page);
+  await pressButton(page, 'Evet, iptal et');
+  await expect(page.getByText(/numarasına gönderdiğimiz/)).toBeVisible();
+  await capture('cancel-code');
+});
+
+test('review without stars', async ({ page, demoClient, openApp, capture }) => {
+  await openApp(page, { user: demoClient, locale: 'tr' });
+  await openCompletedVisit(page);
+  await pressButton(page, /Değerlendir$/);
+  await pressButton(page, 'Değerlendirmeyi gönder');
+  await capture('rate-invalid');
+});
+
+for (const state of ['loading', 'error']) {
+  test(`detail and reschedule ${state}`, async ({ page, demoClient, openApp, capture, forceLoading, forceError }) => {
+    await (state === 'loading' ? forceLoading : forceError)(/^\/appointments\/.+|\/slots$/);
+    await openApp(page, { user: demoClient, locale: 'tr' });
+    await pressButton(page, /^Bildirimler/);
+    await pressButton(page, /onaylandı/i);
+    await capture(`detail-${state}`);
+    await goBack(page);
+    await goBack(page);
+    await openVisit(page);
+    await pressButton(page, 'Saati değiştir');
+    await capture(`reschedule-${state}`);
+  });
+}

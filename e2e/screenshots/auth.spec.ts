@@ -81,6 +81,33 @@ test.describe('states', () => {
     await capture('code-invalid');
   });
 
+  test('code offline', async ({ page, capture, forceOffline }) => {
+    await (await requestCode(page)).fill('12');
+    await forceOffline();
+    await capture('code-offline');
+  });
+
+  test('code after an error', async ({ page, capture, forceError }) => {
+    await forceError(/^\/auth\/verify$/);
+    await (await requestCode(page)).fill(TEST_CODE);
+    await capture('code-error');
+  });
+
+  test('sign-up after an error, then offline', async ({ page, capture, forceError, forceOffline }) => {
+    await forceError(/^\/users$/);
+    await (await requestCode(page)).fill(TEST_CODE);
+    await page.getByRole('radio').first().click();
+    await page.getByRole('textbox', { name: 'Ad soyad' }).fill('Deniz Yılmaz');
+    await page.getByRole('checkbox').first().click();
+    await page.getByRole('checkbox').last().click();
+    await page.getByRole('button', { name: 'Hesap oluştur' }).click();
+    await capture('sign-up-error');
+    await forceOffline();
+    await capture('sign-up-offline');
+    await page.getByRole('button', { name: /^Oku: KVKK/ }).click();
+    await capture('legal-offline');
+  });
+
   test('sign-up with missing fields', async ({ page, capture }) => {
     await (await requestCode(page)).fill(TEST_CODE);
     await page.getByRole('button', { name: 'Hesap oluştur' }).click();

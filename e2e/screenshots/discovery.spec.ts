@@ -48,13 +48,15 @@ test('profile', async ({ page, captureVariants, demoClient }) => {
   });
 });
 
-test('reviews', async ({ page, openApp, capture, demoClient }) => {
+test('reviews', async ({ page, openApp, capture, demoClient, forceOffline }) => {
   await openApp(page, { user: demoClient, locale: 'tr' });
   await searchByName(page, 'elif');
   await page.getByRole('button', ELIF_CARD).first().click();
   await page.getByText('Hakkında').hover();
   await page.mouse.wheel(0, 560);
   await capture('profile-reviews');
+  await forceOffline();
+  await capture('profile-offline');
 });
 
 test('booking', async ({ page, captureVariants, demoClient }) => {
@@ -77,6 +79,9 @@ test('booking states', async ({ page, openApp, capture, demoClient, forceOffline
     .getByRole('radio', { name: /^\d\d:\d\d$/ })
     .first()
     .click();
+  await page.getByRole('textbox', { name: 'Not (isteğe bağlı)' }).fill('Tahlillerim hazır. '.repeat(27));
+  await page.getByRole('button', { name: 'Randevu iste' }).click();
+  await capture('booking-invalid');
   await forceOffline();
   await capture('booking-offline');
 });

@@ -1,6 +1,7 @@
-import { useMutation, useQuery, useQueryClient, type InfiniteData, type QueryClient } from '@tanstack/react-query';
+import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 
 import { api, queryRoots, useInvalidateQueries, usePagedQuery, type QueryParameters, type Schema } from '.';
+import { findListedItem, updateCachedDetails } from './listedItems';
 
 export type Appointment = Schema<'AppointmentRead'>;
 export type AppointmentAction = Schema<'AppointmentAction'>;
@@ -20,21 +21,15 @@ const LIST_KEY = [...queryRoots.appointments, 'list'];
 
 const buildDetailKey = (appointmentId: string) => [...queryRoots.appointments, appointmentId];
 
-/** The copy in the most recently loaded list that has one. */
-function findListedAppointment(queryClient: QueryClient, appointmentId: string): Appointment | undefined {
-  return queryClient
-    .getQueryCache()
-    .findAll({ queryKey: LIST_KEY })
-    .sort((first, second) => second.state.dataUpdatedAt - first.state.dataUpdatedAt)
-    .flatMap(({ queryKey }) => queryClient.getQueryData<InfiniteData<{ items: Appointment[] }>>(queryKey)?.pages ?? [])
-    .flatMap((page) => page.items)
-    .find(({ id }) => id === appointmentId);
-}
-
 export function useAppointments(filter: AppointmentFilter) {
+  const queryClient = useQueryClient();
   return usePagedQuery({
     queryKey: [...LIST_KEY, filter],
-    fetchPage: (cursor, signal) => api.get('/appointments', { query: { ...filter, cursor }, signal }),
+    async fetchPage(cursor, signal) {
+      const page = await api.get('/appointments', { query: { ...filter, cursor }, signal });
+      updateCachedDetails(queryClient, page.items, buildDetailKey);
+      return page;
+    },
   });
 }
 
@@ -44,7 +39,7 @@ export function useAppointment(appointmentId: string) {
     queryKey: buildDetailKey(appointmentId),
     queryFn: ({ signal }) =>
       api.get('/appointments/{appointment_id}', { path: { appointment_id: appointmentId }, signal }),
-    initialData: () => findListedAppointment(queryClient, appointmentId),
+    initialData: () => findListedItem<Appointment>(queryClient, LIST_KEY, appointmentId),
   });
 }
 
@@ -52,7 +47,17 @@ function useAppointmentMutation<Variables>(mutationFn: (variables: Variables) =>
   const queryClient = useQueryClient();
   const invalidate = useInvalidateQueries();
   const refreshViews = () =>
-    invalidate('appointments', 'calendar', 'dashboard', 'dietitians', 'ledger', 'records', 'reports', 'slots');
+    invalidate(
+      'appointments',
+      'calendar',
+      'dashboard',
+      'dietitians',
+      'ledger',
+      'records',
+      'reminders',
+      'reports',
+      'slots',
+    );
 
   return useMutation({
     mutationFn,
@@ -64,6 +69,19 @@ function useAppointmentMutation<Variables>(mutationFn: (variables: Variables) =>
     // A refusal usually means that the screen is out of date.
     onError: () => {
       void refreshViews();
+    },
+  });
+}
+
+export function useBookAppointment() {
+  const queryClient = useQueryClient();
+  const invalidate = useInvalidateQueries();
+  return useMutation({
+    mutationFn: (body: Schema<'AppointmentCreate'>) => api.post('/appointments', { body }),
+    onSuccess: (appointment) => queryClient.setQueryData(buildDetailKey(appointment.id), appointment),
+    // A refusal also means that the slots or the profile on screen are out of date.
+    onSettled() {
+      void invalidate('appointments', 'slots', 'dietitians');
     },
   });
 }

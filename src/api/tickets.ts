@@ -1,30 +1,32 @@
-import { useMutation, useQuery, useQueryClient, type InfiniteData } from '@tanstack/react-query';
+import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 
 import { api, queryRoots, useInvalidateQueries, usePagedQuery, type Schema } from '.';
+import { findListedItem, updateCachedDetails } from './listedItems';
 
 export type Ticket = Schema<'TicketRead'>;
 
 const LIST_KEY = [...queryRoots.tickets, 'list'];
 
-const getTicketKey = (ticketId: string) => [...queryRoots.tickets, ticketId];
+const buildDetailKey = (ticketId: string) => [...queryRoots.tickets, ticketId];
 
 export function useTickets() {
+  const queryClient = useQueryClient();
   return usePagedQuery({
     queryKey: LIST_KEY,
-    fetchPage: (cursor, signal) => api.get('/tickets', { query: { cursor }, signal }),
+    async fetchPage(cursor, signal) {
+      const page = await api.get('/tickets', { query: { cursor }, signal });
+      updateCachedDetails(queryClient, page.items, buildDetailKey);
+      return page;
+    },
   });
 }
 
 export function useTicket(ticketId: string) {
   const queryClient = useQueryClient();
   return useQuery({
-    queryKey: getTicketKey(ticketId),
+    queryKey: buildDetailKey(ticketId),
     queryFn: ({ signal }) => api.get('/tickets/{ticket_id}', { path: { ticket_id: ticketId }, signal }),
-    initialData: () =>
-      queryClient
-        .getQueryData<InfiniteData<{ items: Ticket[] }>>(LIST_KEY)
-        ?.pages.flatMap((page) => page.items)
-        .find((ticket) => ticket.id === ticketId),
+    initialData: () => findListedItem<Ticket>(queryClient, LIST_KEY, ticketId),
   });
 }
 
@@ -34,7 +36,7 @@ export function useCreateTicket() {
   return useMutation({
     mutationFn: (body: Schema<'TicketCreate'>) => api.post('/tickets', { body }),
     onSuccess(ticket) {
-      queryClient.setQueryData(getTicketKey(ticket.id), ticket);
+      queryClient.setQueryData(buildDetailKey(ticket.id), ticket);
       void invalidate('tickets');
     },
   });

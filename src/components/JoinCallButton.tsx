@@ -1,13 +1,13 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { View } from 'react-native';
 
 import { useInvalidateQueries, useNow, type Schema } from '../api';
 import { useIsOffline } from '../offline/connectivity';
 import { layout } from '../theme';
 import { formatCountdown, formatDuration } from '../utils';
-import { Button } from './Button';
+import { Button, type ButtonProps } from './Button';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 
@@ -16,19 +16,23 @@ const SECONDS_COUNTDOWN_MS = 60_000;
 
 interface JoinCallButtonProps {
   appointment: Pick<Schema<'AppointmentRead'>, 'id' | 'joinOpensAt' | 'joinClosesAt' | 'isRoomReady'>;
-  style?: StyleProp<ViewStyle>;
+  variant?: ButtonProps['variant'];
 }
 
 /** Draws nothing for an appointment that has no call. */
-export function JoinCallButton({ appointment, style }: JoinCallButtonProps) {
+export function JoinCallButton({ appointment, variant }: JoinCallButtonProps) {
   const { id, joinOpensAt, joinClosesAt, isRoomReady } = appointment;
   if (!joinOpensAt || !joinClosesAt) {
     return null;
   }
   return (
-    <View style={[layout.stackTight, style]}>
-      <JoinControls appointmentId={id} opensAt={joinOpensAt} closesAt={joinClosesAt} isRoomReady={isRoomReady} />
-    </View>
+    <JoinControls
+      appointmentId={id}
+      opensAt={joinOpensAt}
+      closesAt={joinClosesAt}
+      isRoomReady={isRoomReady}
+      variant={variant}
+    />
   );
 }
 
@@ -45,14 +49,14 @@ function useRoomPolling(isPreparing: boolean): void {
   }, [isActive, invalidate]);
 }
 
-interface JoinControlsProps {
+interface JoinControlsProps extends Pick<ButtonProps, 'variant'> {
   appointmentId: string;
   opensAt: string;
   closesAt: string;
   isRoomReady: boolean;
 }
 
-function JoinControls({ appointmentId, opensAt, closesAt, isRoomReady }: JoinControlsProps) {
+function JoinControls({ appointmentId, opensAt, closesAt, isRoomReady, variant }: JoinControlsProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isOffline = useIsOffline();
@@ -77,10 +81,11 @@ function JoinControls({ appointmentId, opensAt, closesAt, isRoomReady }: JoinCon
   const reason = getDisabledReason();
 
   return (
-    <>
+    <View style={layout.stackTight}>
       <Button
         label={t('video.join')}
         icon="video"
+        variant={variant}
         isDisabled={reason !== null}
         requiresNetwork={reason === null}
         onPress={() => navigation.navigate('VideoRoom', { appointmentId })}
@@ -93,6 +98,6 @@ function JoinControls({ appointmentId, opensAt, closesAt, isRoomReady }: JoinCon
           </Text>
         </View>
       )}
-    </>
+    </View>
   );
 }

@@ -27,6 +27,7 @@ export * from './SegmentedControl';
 export * from './SelectField';
 export * from './Skeleton';
 export * from './StatTile';
+export * from './SubmitButton';
 export * from './SwipeToDelete';
 export * from './Text';
 export * from './TextField';

@@ -1,5 +1,5 @@
 import { getServerNow } from '../api';
-import { reportLocalReminders, useReminders, type Reminder } from '../api/reminders';
+import { reportLocalReminders, useUpcomingReminders, type Reminder } from '../api/reminders';
 import { useDevice } from '../device/DeviceContext';
 import type { Notifications } from '../device/types';
 import { serializeTarget } from './useOpenNotification';
@@ -35,5 +35,5 @@ async function reconcileReminders(notifications: Notifications, reminders: Remin
 /** Mirrors the upcoming reminders as local notifications, which also fire while the app is closed. */
 export function useLocalReminders(): void {
   const { notifications } = useDevice();
-  useSyncOnFetch(useReminders(), (reminders, signal) => reconcileReminders(notifications, reminders, signal));
+  useSyncOnFetch(useUpcomingReminders(), (reminders, signal) => reconcileReminders(notifications, reminders, signal));
 }

@@ -2,6 +2,12 @@ import type { Schema } from '../api';
 import type { Appointment, AppointmentAction } from '../api/appointments';
 import { i18n } from '../i18n';
 import { formatLongDay, formatTime } from './formatDate';
+import { formatDietitianName, formatPersonName } from './people';
+
+/** Whether the status permits `action` at some time, which need not be now. */
+export function hasActionWindow({ actionWindows }: Appointment, action: AppointmentAction): boolean {
+  return actionWindows.some((actionWindow) => actionWindow.action === action);
+}
 
 export function isActionAllowed({ actionWindows }: Appointment, action: AppointmentAction, now: Date): boolean {
   return actionWindows.some(
@@ -21,11 +27,7 @@ export function getOtherParty(appointment: Appointment, role: Schema<'Role'>): S
 }
 
 export function formatOtherPartyName(appointment: Appointment, role: Schema<'Role'>): string {
-  const { fullName, isDeleted } = getOtherParty(appointment, role);
-  if (isDeleted) {
-    return i18n.t('common.deletedUser');
-  }
-  return role === 'client' ? i18n.t('common.dietitianName', { name: fullName }) : fullName;
+  return role === 'client' ? formatDietitianName(appointment.dietitian) : formatPersonName(appointment.client);
 }
 
 /** What a screen reader announces for a card of `appointment`. */

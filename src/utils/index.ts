@@ -5,3 +5,4 @@ export * from './numbers';
 export * from './people';
 export * from './phone';
 export * from './text';
+export * from './textSchema';

@@ -27,16 +27,18 @@ interface SelectionProps {
 
 interface SlotPickerProps extends SelectionProps {
   dietitianId: string;
-  /** The appointment being moved, whose own time counts as free. */
-  ignoredAppointmentId?: string;
+  /** The appointment being moved. The strip opens on its day, and its own time counts as free. */
+  movedAppointment?: Pick<Schema<'AppointmentRead'>, 'id' | 'start'>;
 }
 
 /** A date strip over the selected day's slots. It spans the content width of a `Screen`. */
-export function SlotPicker({ dietitianId, ignoredAppointmentId, ...selection }: SlotPickerProps) {
-  const query = useSlots(dietitianId, ignoredAppointmentId);
+export function SlotPicker({ dietitianId, movedAppointment, ...selection }: SlotPickerProps) {
+  const query = useSlots(dietitianId, movedAppointment?.id);
   return (
     <QueryView query={query} skeleton={<SlotPickerSkeleton />}>
-      {({ days }) => <LoadedSlotPicker days={days} {...selection} />}
+      {({ days }) => (
+        <LoadedSlotPicker days={days} initialStart={selection.value ?? movedAppointment?.start} {...selection} />
+      )}
     </QueryView>
   );
 }
@@ -57,10 +59,16 @@ export function SlotPickerSkeleton() {
   );
 }
 
-function LoadedSlotPicker({ days, value, onChange }: SelectionProps & { days: Schema<'SlotDay'>[] }) {
+interface LoadedSlotPickerProps extends SelectionProps {
+  days: Schema<'SlotDay'>[];
+  /** Without it, the strip opens on the first free day. */
+  initialStart?: string;
+}
+
+function LoadedSlotPicker({ days, initialStart, value, onChange }: LoadedSlotPickerProps) {
   const { t } = useTranslation();
   const [chosenPosition, setPosition] = useState<StripPosition | null>(
-    value ? { date: toDateKey(value), unit: 'day' } : null,
+    initialStart ? { date: toDateKey(initialStart), unit: 'day' } : null,
   );
   const freeDays = days.filter((day) => day.slots.length > 0);
   const [firstFreeDay] = freeDays;

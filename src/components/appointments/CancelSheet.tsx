@@ -4,12 +4,11 @@ import { z } from 'zod';
 import { useCancelAppointment, type Appointment } from '../../api/appointments';
 import { useCurrentUser, useVerifiedAction } from '../../auth';
 import { useConfirmDiscard, useForm } from '../../hooks';
-import { formatDateTime } from '../../utils';
+import { createTextSchema, formatDateTime } from '../../utils';
 import { formatOtherPartyName } from '../../utils/appointments';
 import { BottomSheet } from '../BottomSheet';
-import { Button } from '../Button';
-import { Notice } from '../Notice';
 import { useSnackbar } from '../SnackbarProvider';
+import { SubmitButton } from '../SubmitButton';
 import { Text } from '../Text';
 import { TextField } from '../TextField';
 
@@ -31,11 +30,10 @@ export function CancelSheet({ appointment, onDismiss }: CancelSheetProps) {
   const form = useForm({
     initialValues: { reason: '' },
     schema: z.object({
-      reason: z
-        .string()
-        .trim()
-        .min(isReasonRequired ? 1 : 0, t('appointments.cancel.reasonRequired'))
-        .max(MAX_REASON_LENGTH, t('common.validation.tooLong', { max: MAX_REASON_LENGTH })),
+      reason: createTextSchema(MAX_REASON_LENGTH).min(
+        isReasonRequired ? 1 : 0,
+        t('appointments.cancel.reasonRequired'),
+      ),
     }),
     async onSubmit(body) {
       const result = await runVerified('cancel_appointment', () => mutation.mutateAsync(body));
@@ -52,18 +50,7 @@ export function CancelSheet({ appointment, onDismiss }: CancelSheetProps) {
       title={t('appointments.cancel.title')}
       subtitle={formatDateTime(appointment.start)}
       onDismiss={async () => (await confirmDiscard()) && onDismiss()}
-      footer={
-        <>
-          <Notice message={form.submitError} />
-          <Button
-            label={t('appointments.cancel.submit')}
-            variant="danger"
-            isLoading={form.isSubmitting}
-            requiresNetwork
-            onPress={form.submit}
-          />
-        </>
-      }
+      footer={<SubmitButton form={form} label={t('appointments.cancel.submit')} variant="danger" />}
     >
       <Text variant="bodySmall" color="textBody">
         {t('appointments.cancel.message', { name: formatOtherPartyName(appointment, role) })}

@@ -17,8 +17,8 @@ interface ProgramHeadingProps {
 export function ProgramHeading({ program, personName, badge, isEditable = false }: ProgramHeadingProps) {
   return (
     <View style={styles.heading}>
-      <View style={layout.rowBetween}>
-        <View style={[layout.rowTight, layout.fill]}>
+      <View style={styles.titleRow}>
+        <View style={[layout.rowTight, layout.shrink]}>
           <Text role="heading" variant="value" style={[layout.shrink, styles.title]}>
             {program.title}
           </Text>
@@ -35,5 +35,13 @@ export function ProgramHeading({ program, personName, badge, isEditable = false 
 
 const styles = StyleSheet.create({
   heading: { gap: spacing.xs },
+  // The badge wraps under a title that needs the whole width.
+  titleRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.xs,
+  },
   title: { fontSize: 22, lineHeight: 28 },
 });

@@ -10,11 +10,9 @@ export const account: typeof turkish = {
     workingHours: 'Working hours',
     noWorkingHours: 'Not set yet',
   },
-  inbox: 'Inbox',
   language: {
     title: 'Language',
     names: { tr: 'Türkçe', en: 'English' },
-    notStored: 'The app’s language changed, but your SMS language was not saved. Select it again when you are online.',
   },
   export: {
     title: 'Export my data',

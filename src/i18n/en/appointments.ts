@@ -11,6 +11,7 @@ export const appointments: typeof turkish = {
     emptyPast: 'No past appointments',
     emptyPastMessage: 'Finished and cancelled appointments appear here.',
     findDietitian: 'Find a dietitian',
+    lastSession: 'Your last session',
     notRated: 'Not rated yet',
   },
   detail: {
@@ -31,7 +32,7 @@ export const appointments: typeof turkish = {
     clientNote: 'Client’s note',
     cancelReason: 'Reason for cancelling',
     changeDeadline: 'You can cancel or reschedule until\n{{time}}',
-    changeDeadlinePassed: 'It is too late to cancel or reschedule. If you cannot attend, support can help.',
+    changeDeadlinePassed: 'It is too late to cancel or reschedule here.',
     contactSupport: 'Contact support',
   },
   progress: {
@@ -39,7 +40,7 @@ export const appointments: typeof turkish = {
     inProgress: 'In progress',
     responseOverdue: 'The time to answer has run out',
     client: {
-      pending: 'You will have an answer within {{duration}}',
+      pending: 'Answer due within {{duration}}',
       ended: 'The session has ended',
       completed: 'The session took place',
       no_show: 'You were recorded as absent',
@@ -71,7 +72,7 @@ export const appointments: typeof turkish = {
   prompts: {
     decline: {
       title: 'Decline this request?',
-      message: '{{name}} will be told, and the time opens for booking again.',
+      message: '{{name}} will be notified, and the time opens for booking again.',
       confirmLabel: 'Decline request',
     },
     complete: {
@@ -96,7 +97,7 @@ export const appointments: typeof turkish = {
   },
   cancel: {
     title: 'Cancel this booking?',
-    message: '{{name}} will be told. Cancelling needs a phone verification.',
+    message: '{{name}} will be notified. You will need to verify your phone.',
     reason: 'Reason',
     optionalReason: 'Reason (optional)',
     reasonRequired: 'Write a short reason for your client.',

@@ -14,7 +14,7 @@ export const auth: typeof turkish = {
   },
   code: {
     title: 'Enter the code',
-    sentTo: 'Enter the 6-digit code that we sent to {{phone}}.',
+    sentTo: 'Enter the code that we sent to\n{{phone}}.',
     sendingTo: 'We will text a 6-digit verification code to {{phone}}.',
     label: 'Verification code',
     verify: 'Verify',

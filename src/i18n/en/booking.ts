@@ -9,8 +9,9 @@ export const booking: typeof turkish = {
   terms: 'We will tell you when your dietitian confirms. You pay the dietitian directly.',
   chooseSlot: 'Choose a time to continue',
   cancelDeadline: 'Cancellation deadline: {{time}}',
-  cancelDeadlinePassed: 'The cancellation deadline has already passed.',
+  cancelDeadlinePassed: 'This time is past its cancellation deadline.',
   submit: 'Request booking',
+  alreadyRequested: 'Your first request had already arrived. Your later changes were not saved.',
   slots: {
     previousWeek: 'Previous week',
     nextWeek: 'Next week',

@@ -19,7 +19,7 @@ export const common: typeof turkish = {
   noResults: 'No results',
   loadFailed: 'Could not load',
   deletedUser: 'Deleted user',
-  dietitianName: 'Dt. {{name}}',
+  dietitianName: 'Dyt. {{name}}',
   medicalDisclaimer: 'This app does not give medical advice. Consult your physician for diagnosis and treatment.',
   offline: {
     title: 'Offline',

@@ -28,6 +28,6 @@ export const search: typeof turkish = {
   resultCount_other: '{{count}} dietitians',
   bothModes: 'Online, in person',
   bookSlot: 'Book {{name}}: {{time}}',
-  noMatch: { title: 'No dietitians match', message: 'Remove a filter, or look at dietitians who work online.' },
+  noMatch: { title: 'No dietitians match', message: 'Try another name, or remove a filter.' },
   noDietitians: { title: 'No dietitians yet', message: 'Dietitians appear here as they publish their profiles.' },
 };

@@ -8,11 +8,9 @@ export const account = {
     workingHours: 'Çalışma saatleri',
     noWorkingHours: 'Henüz eklemediniz',
   },
-  inbox: 'Bildirimler',
   language: {
     title: 'Dil',
     names: { tr: 'Türkçe', en: 'English' },
-    notStored: 'Uygulamanın dili değişti, ancak SMS diliniz kaydedilemedi. Bağlantınız varken dili yeniden seçin.',
   },
   export: {
     title: 'Verilerimi dışa aktar',

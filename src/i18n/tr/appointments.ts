@@ -9,6 +9,7 @@ export const appointments = {
     emptyPast: 'Geçmiş randevunuz yok',
     emptyPastMessage: 'Biten ve iptal edilen randevularınız burada görünür.',
     findDietitian: 'Diyetisyen bul',
+    lastSession: 'Son görüşmeniz',
     notRated: 'Henüz değerlendirmediniz',
   },
   detail: {
@@ -28,9 +29,9 @@ export const appointments = {
     ownNote: 'Notunuz',
     clientNote: 'Danışanın notu',
     cancelReason: 'İptal nedeni',
-    changeDeadline: 'İptal ve değişiklik için son zaman:\n{{time}}',
-    changeDeadlinePassed: 'İptal ve değişiklik süresi doldu. Gelemeyecekseniz destek ekibimiz yardımcı olur.',
-    contactSupport: 'Destekle iletişime geç',
+    changeDeadline: 'İptal ve değişiklik için son tarih:\n{{time}}',
+    changeDeadlinePassed: 'İptal ve değişiklik süresi doldu.',
+    contactSupport: 'İptal için destekle iletişime geç',
   },
   progress: {
     startsIn: '{{duration}} sonra başlıyor',

@@ -31,11 +31,11 @@ export const auth = {
     roleRequired: 'Size uygun olanı seçin.',
     roles: {
       client: {
-        title: 'Danışanım',
+        title: 'Danışan olarak',
         description: 'Diyetisyen bulup randevu alacağım',
       },
       dietitian: {
-        title: 'Diyetisyenim',
+        title: 'Diyetisyen olarak',
         description: 'Danışanlarımı takip edeceğim',
       },
     },

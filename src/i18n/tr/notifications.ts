@@ -7,7 +7,7 @@ export const notifications = {
   empty: {
     title: 'Henüz bildirim yok',
     client: 'Randevu onayları, hatırlatmalar ve yeni programlarınız burada görünür.',
-    dietitian: 'Randevu talepleri, iptaller ve hatırlatmalar burada görünür.',
+    dietitian: 'Randevu istekleri, iptaller ve hatırlatmalar burada görünür.',
     findDietitian: 'Diyetisyen bul',
     openCalendar: 'Takvimi aç',
   },

@@ -17,5 +17,5 @@ export const reviews = {
   saved: 'Teşekkürler, değerlendirmeniz kaydedildi',
   ownReview: 'Değerlendirmeniz',
   edit: 'Değerlendirmeyi düzenle',
-  editDeadline: 'Son düzenleme zamanı: {{time}}',
+  editDeadline: 'Düzenleme için son tarih: {{time}}',
 };

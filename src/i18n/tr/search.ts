@@ -28,7 +28,7 @@ export const search = {
   bookSlot: '{{name}} ile randevu al: {{time}}',
   noMatch: {
     title: 'Eşleşen diyetisyen yok',
-    message: 'Bir filtreyi kaldırın ya da online görüşme yapan diyetisyenlere bakın.',
+    message: 'Başka bir isim deneyin ya da bir filtreyi kaldırın.',
   },
   noDietitians: { title: 'Henüz diyetisyen yok', message: 'Diyetisyenler profillerini yayımladıkça burada görünecek.' },
 };

@@ -16,7 +16,7 @@ export const support = {
     submit: 'Gönder',
     sent: 'Talebinizi aldık.',
     cancellationSubject: 'Randevu iptal talebi',
-    cancellationMessage: '{{time}} tarihli randevumu iptal etmek istiyorum.',
+    cancellationMessage: '{{time}} randevumu iptal etmek istiyorum.',
     cancellationHint: 'Destek ekibi iptal için diyetisyeninize ulaşır. İptal edilene kadar randevunuz geçerlidir.',
   },
   ticket: {

@@ -9,8 +9,7 @@ export const video = {
   reconnect: 'Yeniden bağlan',
   denied: {
     title: 'Kamera ve mikrofon izni gerekiyor',
-    message:
-      'Görüşmede görülüp duyulabilmeniz için Ayarlar’da Kıvam’a kamera ve mikrofon izni verin, ardından tekrar deneyin.',
+    message: 'Görüşmeye katılmak için Ayarlar’dan Kıvam’a kamera ve mikrofon izni verin, sonra tekrar deneyin.',
     openSettings: 'Ayarları aç',
   },
   failed: {

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useCurrentUser } from '../../auth';
 import { ListGroup, ListRow, Screen, SectionHeader } from '../../components';
+import { InboxButton } from '../../components/InboxButton';
 import type { ScreenProps } from '../../navigation';
 import { ExportRow } from './ExportRow';
 import { IdentityCard } from './IdentityCard';
@@ -15,13 +16,12 @@ export function AccountScreen({ navigation }: ScreenProps<'Account'>) {
   const signOut = useConfirmedSignOut();
 
   return (
-    <Screen title={t('common.tabs.Account')}>
+    <Screen title={t('common.tabs.Account')} actions={<InboxButton />}>
       <IdentityCard user={user} onPress={() => navigation.navigate('EditAccount')} />
       {user.role === 'dietitian' && <PracticeRows />}
 
       <SectionHeader title={t('account.sections.settings')} />
       <ListGroup>
-        <ListRow icon="bell-outline" title={t('account.inbox')} onPress={() => navigation.navigate('Inbox')} />
         <LanguageRow />
         <ListRow icon="cellphone" title={t('account.phone.title')} onPress={() => navigation.navigate('ChangePhone')} />
       </ListGroup>

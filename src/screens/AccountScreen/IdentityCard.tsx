@@ -19,15 +19,15 @@ export function IdentityCard({ user, onPress }: { user: User; onPress(): void })
     >
       <Avatar name={user.fullName} photoUrl={user.photoUrl} size={64} />
       <View style={styles.identity}>
-        <Text variant="value" numberOfLines={3}>
-          {user.fullName}
-        </Text>
+        <Text variant="section">{user.fullName}</Text>
         <Text variant="bodySmall" color="textSecondary">
           {phone}
         </Text>
-        <Badge label={t(`account.roles.${user.role}`)} tone="primary" />
+        <View style={layout.rowBetween}>
+          <Badge label={t(`account.roles.${user.role}`)} tone="primary" />
+          <Icon name="pencil-outline" color="textSecondary" />
+        </View>
       </View>
-      <Icon name="pencil-outline" color="textSecondary" />
     </Card>
   );
 }

@@ -6,7 +6,8 @@ import { useAppointment } from '../../api/appointments';
 import { useCurrentUser } from '../../auth';
 import { QueryView, Screen, Skeleton } from '../../components';
 import { CancelSheet, DietitianButtons } from '../../components/appointments';
-import type { ScreenProps } from '../../navigation';
+import type { ScreenProps, StackParamList } from '../../navigation';
+import { hasActionWindow } from '../../utils/appointments';
 import { AppointmentFacts } from './AppointmentFacts';
 import { AppointmentHero } from './AppointmentHero';
 import { ClientChangeCard } from './ClientChangeCard';
@@ -18,10 +19,10 @@ import { ReviewCard } from './ReviewCard';
 
 const SKELETON_HEIGHTS = [168, 78, 180];
 
-export function AppointmentDetailScreen({ route: { params } }: ScreenProps<'AppointmentDetail'>) {
+function AppointmentDetail({ appointmentId, justBooked }: StackParamList['AppointmentDetail']) {
   const { t } = useTranslation();
   const { role } = useCurrentUser();
-  const query = useAppointment(params.appointmentId);
+  const query = useAppointment(appointmentId);
   const now = useNow(1000);
   const [openSheet, setOpenSheet] = useState<'cancel' | 'rate' | null>(null);
   const openCancelSheet = () => setOpenSheet('cancel');
@@ -43,7 +44,7 @@ export function AppointmentDetailScreen({ route: { params } }: ScreenProps<'Appo
       >
         {(appointment) => (
           <>
-            {params.justBooked && appointment.status === 'pending' && <RequestSentBanner />}
+            {justBooked && appointment.status === 'pending' && <RequestSentBanner />}
             <AppointmentHero appointment={appointment} now={now} />
             <OtherPartyCard appointment={appointment} />
             <AppointmentFacts appointment={appointment} now={now} />
@@ -53,11 +54,18 @@ export function AppointmentDetailScreen({ route: { params } }: ScreenProps<'Appo
             ) : (
               <DietitianButtons appointment={appointment} now={now} onCancel={openCancelSheet} />
             )}
-            {openSheet === 'cancel' && <CancelSheet appointment={appointment} onDismiss={closeSheet} />}
+            {openSheet === 'cancel' && hasActionWindow(appointment, 'cancel') && (
+              <CancelSheet appointment={appointment} onDismiss={closeSheet} />
+            )}
             {openSheet === 'rate' && <RateSheet appointment={appointment} onDismiss={closeSheet} />}
           </>
         )}
       </QueryView>
     </Screen>
   );
+}
+
+export function AppointmentDetailScreen({ route: { params } }: ScreenProps<'AppointmentDetail'>) {
+  // A notification can point the open screen at another appointment, to which an open sheet must not apply.
+  return <AppointmentDetail key={params.appointmentId} {...params} />;
 }

@@ -10,6 +10,7 @@ import { isCallAvailable } from '../../utils/appointments';
 import { formatLocation } from '../../utils/dietitians';
 
 const MAPS_SEARCH_URL = Platform.select({ ios: 'https://maps.apple.com/?q=', default: 'geo:0,0?q=' });
+const STATUSES_WITHOUT_FEE: Appointment['status'][] = ['declined', 'cancelled_by_client', 'cancelled_by_dietitian'];
 
 export function AppointmentFacts({ appointment, now }: { appointment: Appointment; now: Date }) {
   const { t } = useTranslation();
@@ -55,11 +56,13 @@ export function AppointmentFacts({ appointment, now }: { appointment: Appointmen
         subtitle={describeVenue()}
         trailing={mapsButton || undefined}
       />
-      <ListRow
-        icon="cash"
-        title={formatMoney(price)}
-        subtitle={t(isFeeDue ? 'appointments.detail.payDietitian' : 'appointments.detail.sessionFee')}
-      />
+      {!STATUSES_WITHOUT_FEE.includes(status) && (
+        <ListRow
+          icon="cash"
+          title={formatMoney(price)}
+          subtitle={t(isFeeDue ? 'appointments.detail.payDietitian' : 'appointments.detail.sessionFee')}
+        />
+      )}
       {note ? (
         <ListRow
           icon="text"

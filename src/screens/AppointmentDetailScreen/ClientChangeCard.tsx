@@ -6,7 +6,7 @@ import { Button, Card, Text } from '../../components';
 import { useIsOffline } from '../../hooks';
 import { layout } from '../../theme';
 import { formatDateTime } from '../../utils';
-import { isActionAllowed } from '../../utils/appointments';
+import { hasActionWindow, isActionAllowed } from '../../utils/appointments';
 import { styles } from './styles';
 
 interface ClientChangeCardProps {
@@ -20,9 +20,9 @@ export function ClientChangeCard({ appointment, now, onCancel }: ClientChangeCar
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isOffline = useIsOffline();
-  const { id: appointmentId, end, cancelDeadline, actionWindows } = appointment;
+  const { id: appointmentId, end, cancelDeadline } = appointment;
 
-  if (!actionWindows.some(({ action }) => action === 'cancel') || new Date(end) <= now) {
+  if (!hasActionWindow(appointment, 'cancel') || new Date(end) <= now) {
     return null;
   }
   const canCancel = isActionAllowed(appointment, 'cancel', now);

@@ -38,7 +38,12 @@ export function DetailFooter({ appointment, now, onRate }: DetailFooterProps) {
 
   const controls = {
     rate: <Button label={t('reviews.rate')} icon="star" requiresNetwork onPress={onRate} />,
-    join: <JoinCallButton appointment={appointment} />,
+    join: (
+      <JoinCallButton
+        appointment={appointment}
+        variant={appointment.status === 'confirmed' ? 'primary' : 'secondary'}
+      />
+    ),
     status: <StatusButtons appointment={appointment} now={now} />,
     bookAgain: (
       <Button

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { Appointment } from '../../api/appointments';
 import { useCurrentUser } from '../../auth';
 import { Avatar, ListGroup, ListRow } from '../../components';
-import { formatOtherPartyName, getOtherParty } from '../../utils/appointments';
+import { formatOtherPartyName, getOtherParty, hasActionWindow } from '../../utils/appointments';
 import { formatLocation } from '../../utils/dietitians';
 
 /** Opens the client's record for a dietitian, and the dietitian's profile, while it is published, for a client. */
@@ -13,11 +13,11 @@ export function OtherPartyCard({ appointment }: { appointment: Appointment }) {
   const navigation = useNavigation();
   const { role } = useCurrentUser();
   const { id, fullName, photoUrl } = getOtherParty(appointment, role);
-  const { recordId, actionWindows } = appointment;
+  const { recordId } = appointment;
 
   function getLink() {
     if (role === 'client') {
-      const isPublished = actionWindows.some(({ action }) => action === 'book_again');
+      const isPublished = hasActionWindow(appointment, 'book_again');
       const openProfile = () => navigation.navigate('DietitianProfile', { dietitianId: id });
       return { subtitle: formatLocation(appointment), onPress: isPublished ? openProfile : undefined };
     }

@@ -2,8 +2,9 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { useSaveReview, type Appointment } from '../../api/appointments';
-import { BottomSheet, Button, Notice, TextField, useSnackbar } from '../../components';
+import { BottomSheet, SubmitButton, TextField, useSnackbar } from '../../components';
 import { useConfirmDiscard, useForm } from '../../hooks';
+import { createTextSchema } from '../../utils';
 import { formatOtherPartyName } from '../../utils/appointments';
 import { StarInput } from './StarInput';
 
@@ -23,10 +24,7 @@ export function RateSheet({ appointment, onDismiss }: RateSheetProps) {
     initialValues: { stars: appointment.review?.stars ?? 0, comment: appointment.review?.comment ?? '' },
     schema: z.object({
       stars: z.number().min(1, t('reviews.starsRequired')),
-      comment: z
-        .string()
-        .trim()
-        .max(MAX_COMMENT_LENGTH, t('common.validation.tooLong', { max: MAX_COMMENT_LENGTH })),
+      comment: createTextSchema(MAX_COMMENT_LENGTH),
     }),
     async onSubmit(review) {
       await mutation.mutateAsync(review);
@@ -41,12 +39,7 @@ export function RateSheet({ appointment, onDismiss }: RateSheetProps) {
       title={t('reviews.title')}
       subtitle={formatOtherPartyName(appointment, 'client')}
       onDismiss={async () => (await confirmDiscard()) && onDismiss()}
-      footer={
-        <>
-          <Notice message={form.submitError} />
-          <Button label={t('reviews.submit')} isLoading={form.isSubmitting} requiresNetwork onPress={form.submit} />
-        </>
-      }
+      footer={<SubmitButton form={form} label={t('reviews.submit')} />}
     >
       <StarInput {...form.bindValue('stars')} />
       <TextField

@@ -38,7 +38,7 @@ export function StarInput({ value, onChange, error }: StarInputProps) {
     <View style={layout.stackTight}>
       <View
         accessible
-        role="slider"
+        accessibilityRole="adjustable"
         aria-label={t('reviews.rating')}
         aria-valuemin={0}
         aria-valuemax={STAR_COUNT}

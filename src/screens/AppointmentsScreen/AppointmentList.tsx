@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { useNow, type Schema } from '../../api';
 import { useAppointments, type Appointment } from '../../api/appointments';
-import { EmptyState, Icon, PagedList, Text } from '../../components';
+import { EmptyState, Icon, PagedList, SectionHeader, Skeleton, SkeletonRows, Text } from '../../components';
 import { AppointmentProgress, AppointmentRow } from '../../components/appointments';
 import { useRefetchOnFocus } from '../../hooks';
 import { useOpenTab } from '../../navigation';
@@ -26,17 +26,17 @@ export function AppointmentList({ period }: { period: Schema<'AppointmentPeriod'
 
   const hasAppointments = Object.values(queries).some(({ data }) => data?.items.length);
   const emptyTitleKey = period === 'upcoming' ? 'emptyUpcoming' : 'emptyPast';
-  const latestReviewable = query.data?.items.find((item) => isActionAllowed(item, 'review', now));
+  const lastSession = queries.past.data?.items.find(({ status }) => status === 'completed');
 
-  function renderAppointment(appointment: Appointment, index: number) {
+  function renderAppointment(appointment: Appointment, isNext = false) {
     const openDetail = () => navigation.navigate('AppointmentDetail', { appointmentId: appointment.id });
-    if (period === 'upcoming' && index === 0) {
+    if (isNext) {
       return <NextAppointmentCard appointment={appointment} now={now} onPress={openDetail} />;
     }
     return (
       <AppointmentRow appointment={appointment} onPress={openDetail}>
         {appointment.status === 'pending' && <AppointmentProgress appointment={appointment} now={now} />}
-        {appointment === latestReviewable && appointment.review === null && (
+        {appointment === lastSession && appointment.review === null && isActionAllowed(appointment, 'review', now) && (
           <View style={layout.rowTight}>
             <Icon name="star-outline" size={16} color="warning" />
             <Text variant="caption" color="warning" style={layout.fill}>
@@ -48,11 +48,26 @@ export function AppointmentList({ period }: { period: Schema<'AppointmentPeriod'
     );
   }
 
+  // With nothing booked, the last session leads to rating it and to booking again.
+  const lastSessionSection = query.data?.items.length === 0 && lastSession && (
+    <View style={layout.stackTight}>
+      <SectionHeader title={t('appointments.list.lastSession')} />
+      {renderAppointment(lastSession)}
+    </View>
+  );
+
   return (
     <PagedList
       query={query}
       keyExtractor={({ id }) => id}
-      renderItem={({ item, index }) => renderAppointment(item, index)}
+      renderItem={({ item, index }) => renderAppointment(item, period === 'upcoming' && index === 0)}
+      ListHeaderComponent={lastSessionSection || undefined}
+      skeleton={
+        <>
+          {period === 'upcoming' && <Skeleton height={184} />}
+          <SkeletonRows count={3} />
+        </>
+      }
       emptyState={
         <EmptyState
           icon="calendar-blank-outline"

@@ -17,7 +17,7 @@ interface NextAppointmentCardProps {
 
 export function NextAppointmentCard({ appointment, now, onPress }: NextAppointmentCardProps) {
   const { t } = useTranslation();
-  const { dietitian, start, end, status, mode } = appointment;
+  const { dietitian, start, end, status, mode, joinOpensAt } = appointment;
   return (
     <Card tone={statusTones[status]} style={layout.stack}>
       <Touchable aria-label={formatAppointmentLabel(appointment, 'client', now)} onPress={onPress} style={layout.stack}>
@@ -38,11 +38,15 @@ export function NextAppointmentCard({ appointment, now, onPress }: NextAppointme
               {t(`common.mode.${mode}`)} · {formatDuration(Date.parse(end) - Date.parse(start))}
             </Text>
           </View>
+        </View>
+        <View style={layout.rowTight}>
+          <View style={layout.fill}>
+            <AppointmentProgress appointment={appointment} now={now} />
+          </View>
           <Icon name="chevron-right" size={22} color="textSecondary" />
         </View>
-        <AppointmentProgress appointment={appointment} now={now} />
       </Touchable>
-      {countDaysBetween(now, start) <= 0 && <JoinCallButton appointment={appointment} />}
+      {joinOpensAt !== null && countDaysBetween(now, joinOpensAt) <= 0 && <JoinCallButton appointment={appointment} />}
     </Card>
   );
 }

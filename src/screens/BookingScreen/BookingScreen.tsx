@@ -2,20 +2,27 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { hasErrorCode } from '../../api';
-import { Avatar, QueryView, Screen, Skeleton, SkeletonRows, Text, TextField } from '../../components';
+import { Avatar, QueryView, Screen, Skeleton, SkeletonRows, Text, TextField, useSnackbar } from '../../components';
 import { ModePicker, SlotPicker, SlotPickerSkeleton } from '../../components/SlotPicker';
 import type { ScreenProps } from '../../navigation';
 import { useRequestNotificationPermission } from '../../notifications/useRequestNotificationPermission';
 import { layout } from '../../theme';
+import { formatDietitianName } from '../../utils';
 import { formatLocation } from '../../utils/dietitians';
 import { BookingFooter } from './BookingFooter';
 import { MAX_NOTE_LENGTH, useBookingForm } from './useBookingForm';
 
 export function BookingScreen({ route: { params }, navigation }: ScreenProps<'Booking'>) {
   const { t } = useTranslation();
+  const { showMessage } = useSnackbar();
   const requestNotificationPermission = useRequestNotificationPermission();
-  const booking = useBookingForm(params, ({ id }) => {
-    navigation.replace('AppointmentDetail', { appointmentId: id, justBooked: true });
+  const booking = useBookingForm(params, (appointmentId) => {
+    // After the user has left, `replace` would remove whichever screen is open.
+    if (navigation.isFocused()) {
+      navigation.replace('AppointmentDetail', { appointmentId, justBooked: true });
+    } else {
+      showMessage(t('appointments.detail.requestSent'));
+    }
     void requestNotificationPermission();
   });
   const { form, dietitianQuery, offer } = booking;
@@ -37,7 +44,7 @@ export function BookingScreen({ route: { params }, navigation }: ScreenProps<'Bo
             <View style={layout.row}>
               <Avatar name={dietitian.fullName} photoUrl={dietitian.photoUrl} />
               <View style={layout.fill}>
-                <Text variant="bodyStrong">{t('common.dietitianName', { name: dietitian.fullName })}</Text>
+                <Text variant="bodyStrong">{formatDietitianName(dietitian)}</Text>
                 <Text variant="caption" color="textSecondary">
                   {t('booking.duration', { count: dietitian.slotMinutes })} · {formatLocation(dietitian)}
                 </Text>

@@ -3,10 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { v4 as generateUuid } from 'uuid';
 import { z } from 'zod';
 
-import { hasErrorCode, type Schema } from '../../api';
-import { useBookAppointment, useDietitian, useSlots } from '../../api/dietitians';
+import { hasErrorCode } from '../../api';
+import { useBookAppointment } from '../../api/appointments';
+import { useDietitian, useSlots } from '../../api/dietitians';
+import { useSnackbar } from '../../components';
 import { useForm, useUnsavedChangesGuard } from '../../hooks';
 import type { StackParamList } from '../../navigation';
+import { createTextSchema } from '../../utils';
 import { selectOfferedMode } from '../../utils/dietitians';
 
 export const MAX_NOTE_LENGTH = 500;
@@ -15,9 +18,10 @@ export type BookingForm = ReturnType<typeof useBookingForm>;
 
 export function useBookingForm(
   { dietitianId, start: initialStart, mode: initialMode }: StackParamList['Booking'],
-  onBooked: (appointment: Schema<'AppointmentRead'>) => void,
+  onBooked: (appointmentId: string) => void,
 ) {
   const { t } = useTranslation();
+  const { showMessage } = useSnackbar();
   const dietitianQuery = useDietitian(dietitianId);
   const slotsQuery = useSlots(dietitianId);
   const booking = useBookAppointment();
@@ -39,23 +43,23 @@ export function useBookingForm(
   const form = useForm({
     initialValues: { note: '' },
     schema: z.object({
-      note: z
-        .string()
-        .trim()
-        .max(MAX_NOTE_LENGTH, t('common.validation.tooLong', { max: MAX_NOTE_LENGTH })),
+      note: createTextSchema(MAX_NOTE_LENGTH),
     }),
     async onSubmit({ note }) {
-      if (start && offer) {
-        const appointment = await booking.mutateAsync({
-          id: appointmentId,
-          dietitianId,
-          start,
-          mode: offer.mode,
-          note,
-        });
-        allowLeaving();
-        onBooked(appointment);
+      if (!start || !offer) {
+        return;
       }
+      try {
+        await booking.mutateAsync({ id: appointmentId, dietitianId, start, mode: offer.mode, note });
+      } catch (error) {
+        // `id_conflict` means that an earlier attempt, with other values, was booked but its response was lost.
+        if (!hasErrorCode(error, 'id_conflict')) {
+          throw error;
+        }
+        showMessage(t('booking.alreadyRequested'));
+      }
+      allowLeaving();
+      onBooked(appointmentId);
     },
   });
   const allowLeaving = useUnsavedChangesGuard(form.values.note.trim() !== '');

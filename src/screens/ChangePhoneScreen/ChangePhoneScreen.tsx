@@ -3,7 +3,7 @@ import { Keyboard } from 'react-native';
 import { z } from 'zod';
 
 import { useCurrentUser } from '../../auth';
-import { Button, ListGroup, ListRow, Notice, PhoneField, Screen, useSnackbar } from '../../components';
+import { ListGroup, ListRow, Notice, PhoneField, Screen, SubmitButton, useSnackbar } from '../../components';
 import { useForm, useUnsavedChangesGuard } from '../../hooks';
 import type { ScreenProps } from '../../navigation';
 import { createPhoneSchema, formatPhone } from '../../utils';
@@ -25,22 +25,16 @@ export function ChangePhoneScreen({ navigation }: ScreenProps<'ChangePhone'>) {
       if (await changePhone(phone)) {
         showMessage(t('account.phone.changed', { phone: formatPhone(phone) }));
         allowLeaving();
-        navigation.goBack();
+        if (navigation.isFocused()) {
+          navigation.goBack();
+        }
       }
     },
   });
   const allowLeaving = useUnsavedChangesGuard(form.dirty);
 
   return (
-    <Screen
-      title={t('account.phone.title')}
-      footer={
-        <>
-          <Notice message={form.submitError} />
-          <Button label={t('common.continue')} onPress={form.submit} isLoading={form.isSubmitting} requiresNetwork />
-        </>
-      }
-    >
+    <Screen title={t('account.phone.title')} footer={<SubmitButton form={form} label={t('common.continue')} />}>
       <PhoneField label={t('account.phone.label')} {...form.bindText('phone')} />
       <ListGroup>
         <ListRow

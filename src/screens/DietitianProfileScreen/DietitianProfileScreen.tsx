@@ -14,22 +14,31 @@ import { styles } from './styles';
 /** The scroll offset at which the name under the portrait has left the screen. */
 const NAME_BOTTOM_OFFSET = 145;
 
-export function DietitianProfileScreen({ route: { params }, navigation }: ScreenProps<'DietitianProfile'>) {
+function FirstSlot({ start }: { start: string | null }) {
   const { t } = useTranslation();
   const now = useNow();
+  // A cached profile can be days old.
+  if (start !== null && new Date(start) <= now) {
+    return null;
+  }
+  return (
+    <View style={layout.shrink}>
+      <Text variant="caption" color="textSecondary">
+        {t(start ? 'dietitian.firstSlot' : 'dietitian.noSlots')}
+      </Text>
+      {start ? <Text variant="bodyStrong">{formatRelativeDateTime(start, now)}</Text> : null}
+    </View>
+  );
+}
+
+export function DietitianProfileScreen({ route: { params }, navigation }: ScreenProps<'DietitianProfile'>) {
+  const { t } = useTranslation();
   const [isNameHidden, setIsNameHidden] = useState(false);
   const { data: dietitian, error } = useDietitian(params.dietitianId);
 
   const footer = dietitian && !hasErrorCode(error, 'not_found') && (
     <View style={styles.footer}>
-      <View style={layout.shrink}>
-        <Text variant="caption" color="textSecondary">
-          {t(dietitian.firstSlot ? 'dietitian.firstSlot' : 'dietitian.noSlots')}
-        </Text>
-        {dietitian.firstSlot ? (
-          <Text variant="bodyStrong">{formatRelativeDateTime(dietitian.firstSlot, now)}</Text>
-        ) : null}
-      </View>
+      <FirstSlot start={dietitian.firstSlot} />
       <Button
         label={t('dietitian.book')}
         isDisabled={dietitian.firstSlot === null}

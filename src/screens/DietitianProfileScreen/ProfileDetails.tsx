@@ -6,7 +6,7 @@ import { Avatar, Badge, SectionHeader, Skeleton, StatTile, Text } from '../../co
 import { Rating } from '../../components/Rating';
 import { MODE_ICONS } from '../../constants/modes';
 import { layout, radius } from '../../theme';
-import { formatMoney } from '../../utils';
+import { formatDietitianName, formatMoney } from '../../utils';
 import { formatLocation, listOfferedModes } from '../../utils/dietitians';
 import { RatingSummary } from './RatingSummary';
 import { styles } from './styles';
@@ -22,7 +22,7 @@ export function ProfileDetails({ dietitian }: { dietitian: Schema<'DietitianRead
         <Avatar name={dietitian.fullName} photoUrl={dietitian.photoUrl} size={AVATAR_SIZE} />
         <View>
           <Text variant="value" role="heading" align="center" style={styles.name}>
-            {t('common.dietitianName', { name: dietitian.fullName })}
+            {formatDietitianName(dietitian)}
           </Text>
           <Text variant="bodySmall" color="textSecondary" align="center">
             {formatLocation(dietitian)}

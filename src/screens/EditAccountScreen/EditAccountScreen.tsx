@@ -3,7 +3,7 @@ import { z } from 'zod';
 
 import { useUpdateAccount } from '../../api/account';
 import { createFullNameSchema, useCurrentUser } from '../../auth';
-import { Button, Notice, Screen, TextField, useSnackbar } from '../../components';
+import { Screen, SubmitButton, TextField, useSnackbar } from '../../components';
 import { PhotoField } from '../../components/PhotoField';
 import { useForm, useUnsavedChangesGuard } from '../../hooks';
 import type { ScreenProps } from '../../navigation';
@@ -23,27 +23,22 @@ export function EditAccountScreen({ navigation }: ScreenProps<'EditAccount'>) {
         showMessage(t('account.edit.saved'));
       }
       allowLeaving();
-      navigation.goBack();
+      if (navigation.isFocused()) {
+        navigation.goBack();
+      }
     },
   });
   const allowLeaving = useUnsavedChangesGuard(form.dirty);
 
   return (
-    <Screen
-      title={t('account.edit.title')}
-      footer={
-        <>
-          <Notice message={form.submitError} />
-          <Button label={t('common.save')} onPress={form.submit} isLoading={form.isSubmitting} requiresNetwork />
-        </>
-      }
-    >
+    <Screen title={t('account.edit.title')} footer={<SubmitButton form={form} label={t('common.save')} />}>
       <PhotoField />
       <TextField
         label={t('auth.signUp.nameLabel')}
         hint={t(`account.edit.hints.${user.role}`)}
         autoCapitalize="words"
         autoComplete="name"
+        autoCorrect={false}
         returnKeyType="done"
         onSubmitEditing={form.submit}
         {...form.bindText('fullName')}

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useAppointment } from '../../api/appointments';
 import { Avatar, ListGroup, ListRow, Notice, QueryView, Screen } from '../../components';
-import { formatDateTime } from '../../utils';
+import { formatDateTime, formatDietitianName } from '../../utils';
 import { TicketForm } from './TicketForm';
 
 /** A client's request to cancel after the cancellation deadline. */
@@ -31,7 +31,7 @@ export function AppointmentTicketForm({ appointmentId }: { appointmentId: string
       <ListGroup>
         <ListRow
           leading={<Avatar name={dietitian.fullName} photoUrl={dietitian.photoUrl} size={40} />}
-          title={t('common.dietitianName', { name: dietitian.fullName })}
+          title={formatDietitianName(dietitian)}
           subtitle={`${time} · ${t(`common.mode.${mode}`)}`}
         />
       </ListGroup>

@@ -4,8 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { useCreateTicket } from '../../api/tickets';
-import { Button, Notice, Screen, TextField, useSnackbar } from '../../components';
+import { Screen, SubmitButton, TextField, useSnackbar } from '../../components';
 import { useForm, useUnsavedChangesGuard } from '../../hooks';
+import { createTextSchema } from '../../utils';
 
 const MAX_SUBJECT_LENGTH = 120;
 const MAX_MESSAGE_LENGTH = 5000;
@@ -23,36 +24,25 @@ export function TicketForm({ initialValues = { subject: '', message: '' }, appoi
   const { showMessage } = useSnackbar();
   const mutation = useCreateTicket();
 
-  const createTextSchema = (max: number) =>
-    z.string().trim().min(1, t('common.validation.required')).max(max, t('common.validation.tooLong', { max }));
-
   const form = useForm({
     initialValues,
-    schema: z.object({ subject: createTextSchema(MAX_SUBJECT_LENGTH), message: createTextSchema(MAX_MESSAGE_LENGTH) }),
+    schema: z.object({
+      subject: createTextSchema(MAX_SUBJECT_LENGTH).min(1, t('common.validation.required')),
+      message: createTextSchema(MAX_MESSAGE_LENGTH).min(1, t('common.validation.required')),
+    }),
     async onSubmit(values) {
       const ticket = await mutation.mutateAsync({ ...values, appointmentId });
       showMessage(t('support.form.sent'));
       allowLeaving();
-      navigation.dispatch(StackActions.replace('Ticket', { ticketId: ticket.id }));
+      if (navigation.isFocused()) {
+        navigation.dispatch(StackActions.replace('Ticket', { ticketId: ticket.id }));
+      }
     },
   });
   const allowLeaving = useUnsavedChangesGuard(form.dirty);
 
   return (
-    <Screen
-      title={t('support.newTicket')}
-      footer={
-        <>
-          <Notice message={form.submitError} />
-          <Button
-            label={t('support.form.submit')}
-            onPress={form.submit}
-            isLoading={form.isSubmitting}
-            requiresNetwork
-          />
-        </>
-      }
-    >
+    <Screen title={t('support.newTicket')} footer={<SubmitButton form={form} label={t('support.form.submit')} />}>
       {children}
       <TextField
         label={t('support.form.subject')}

@@ -17,7 +17,7 @@ export function MealCard({ meal, isNext }: { meal: Meal; isNext: boolean }) {
         <Badge
           label={isNext ? `${t('programs.nextMeal')} · ${meal.time}` : meal.time}
           icon="clock-outline"
-          tone="primary"
+          tone={isNext ? 'primary' : undefined}
         />
       </View>
       {meal.items ? (

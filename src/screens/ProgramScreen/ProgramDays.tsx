@@ -7,7 +7,7 @@ import type { Program } from '../../api/programs';
 import { Button, EmptyState, Text } from '../../components';
 import { DayStrip, ProgramHeading, ProgramPhaseBadge } from '../../components/programs';
 import { layout } from '../../theme';
-import { formatLongDay, shiftDateKey } from '../../utils';
+import { formatDietitianName, formatLongDay, shiftDateKey } from '../../utils';
 import { findNextMeal, findTodayIndex, getProgramPhase } from '../../utils/programs';
 import { MealCard } from './MealCard';
 import { styles } from './styles';
@@ -27,7 +27,7 @@ export function ProgramDays({ program }: { program: Program }) {
     <>
       <ProgramHeading
         program={program}
-        personName={t('common.dietitianName', { name: dietitian.fullName })}
+        personName={formatDietitianName(dietitian)}
         badge={<ProgramPhaseBadge phase={getProgramPhase(program, now)} />}
       />
       <DayStrip

@@ -5,6 +5,7 @@ import type { ProgramSummary } from '../../api/programs';
 import { Avatar, Card, Icon, Text } from '../../components';
 import { ProgramPhaseBadge } from '../../components/programs';
 import { layout } from '../../theme';
+import { formatDietitianName } from '../../utils';
 import { findTodayIndex, formatProgramPeriod, getProgramPhase } from '../../utils/programs';
 import { styles } from './styles';
 import { TodayMeals } from './TodayMeals';
@@ -48,7 +49,7 @@ export function ProgramCard({ summary, now, onPress }: ProgramCardProps) {
       <View style={layout.rowTight}>
         <Avatar name={dietitian.fullName} photoUrl={dietitian.photoUrl} size={32} />
         <Text variant="label" color="textBody" numberOfLines={1} style={layout.fill}>
-          {t('common.dietitianName', { name: dietitian.fullName })}
+          {formatDietitianName(dietitian)}
         </Text>
         <Icon name="chevron-right" size={22} color="textSecondary" />
       </View>

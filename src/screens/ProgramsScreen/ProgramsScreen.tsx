@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useNow } from '../../api';
 import { usePrefetchPrograms, useProgramList } from '../../api/programs';
 import { EmptyState, MedicalDisclaimer, PagedList, Screen, Skeleton } from '../../components';
+import { InboxButton } from '../../components/InboxButton';
 import { useRefetchOnFocus } from '../../hooks';
 import { useOpenTab, type ScreenProps } from '../../navigation';
 import { getProgramPhase } from '../../utils/programs';
@@ -22,7 +23,7 @@ export function ProgramsScreen({ navigation }: ScreenProps<'Programs'>) {
   const itemsByPhase = PHASE_ORDER.flatMap((phase) => items.filter((item) => getProgramPhase(item, now) === phase));
 
   return (
-    <Screen title={t('common.tabs.Programs')} isScrollable={false}>
+    <Screen title={t('common.tabs.Programs')} actions={<InboxButton />} isScrollable={false}>
       <PagedList
         query={programs.data ? { ...programs, data: { items: itemsByPhase } } : programs}
         keyExtractor={(program) => program.id}

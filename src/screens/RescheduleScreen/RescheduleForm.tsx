@@ -55,12 +55,7 @@ export function RescheduleForm({ appointment, onDone }: RescheduleFormProps) {
         subtitle={t('appointments.reschedule.currentTime', { time: formatDateTime(appointment.start) })}
       />
       <Notice tone="warning" message={t('appointments.reschedule.notice')} />
-      <SlotPicker
-        dietitianId={dietitian.id}
-        ignoredAppointmentId={appointment.id}
-        value={start}
-        onChange={selectStart}
-      />
+      <SlotPicker dietitianId={dietitian.id} movedAppointment={appointment} value={start} onChange={selectStart} />
     </Screen>
   );
 }

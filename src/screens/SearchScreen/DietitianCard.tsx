@@ -47,7 +47,7 @@ export const DietitianCard = memo(function DietitianCardView({
               <Text
                 variant="bodyStrong"
                 aria-label={licenseVerified ? `${fullName}, ${t('dietitian.licenseVerified')}` : fullName}
-                style={layout.fill}
+                style={styles.lineText}
               >
                 {fullName}
                 {licenseVerified && (
@@ -60,7 +60,7 @@ export const DietitianCard = memo(function DietitianCardView({
               {offer && <Text variant="bodyStrong">{formatMoney(offer.price)}</Text>}
             </View>
             <View style={styles.line}>
-              <Text variant="caption" color="textSecondary" style={layout.fill}>
+              <Text variant="caption" color="textSecondary" style={styles.lineText}>
                 {formatLocation(dietitian)}
               </Text>
               <Text variant="caption" color="textSecondary">

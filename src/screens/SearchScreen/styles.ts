@@ -9,8 +9,9 @@ export const styles = StyleSheet.create({
   resultsHeader: { marginTop: -spacing.xs, marginBottom: -spacing.sm },
   card: { gap: spacing.md, padding: 14 },
   details: { flex: 1, gap: 2 },
-  line: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm },
-
+  // With large text, the value at the end of a line wraps under the text.
+  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-start', columnGap: spacing.sm },
+  lineText: { flexGrow: 1, flexShrink: 1, flexBasis: 112 },
   facts: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 10, marginTop: 2 },
   tags: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
   slot: {

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Button, Checkbox, MedicalDisclaimer, Notice, Screen, Text, TextField } from '../../components';
+import { Button, Checkbox, MedicalDisclaimer, Screen, SubmitButton, Text, TextField } from '../../components';
 import type { StackParamList, ScreenProps } from '../../navigation';
 import { RolePicker } from './RolePicker';
 import { styles } from './styles';
@@ -21,15 +21,7 @@ export function SignUpScreen({ navigation, route }: ScreenProps<'SignUp'>) {
   );
 
   return (
-    <Screen
-      contentStyle={styles.content}
-      footer={
-        <>
-          <Notice message={form.submitError} />
-          <Button label={t('auth.signUp.submit')} isLoading={form.isSubmitting} requiresNetwork onPress={form.submit} />
-        </>
-      }
-    >
+    <Screen contentStyle={styles.content} footer={<SubmitButton form={form} label={t('auth.signUp.submit')} />}>
       <View style={styles.heading}>
         <Text variant="title" role="heading">
           {t('auth.signUp.title')}

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useTickets } from '../../api/tickets';
-import { Button, EmptyState, ListGroup, ListRow, PagedList, Screen, SectionHeader } from '../../components';
+import { Button, EmptyState, ListGroup, ListRow, PagedList, Screen, SectionHeader, Skeleton } from '../../components';
 import type { ScreenProps } from '../../navigation';
 import { layout } from '../../theme';
 import { TicketCard } from './TicketCard';
@@ -53,6 +53,9 @@ export function SupportScreen({ navigation }: ScreenProps<'Support'>) {
           <TicketCard ticket={item} onPress={() => navigation.navigate('Ticket', { ticketId: item.id })} />
         )}
         ListHeaderComponent={listHeader}
+        skeleton={[0, 1].map((index) => (
+          <Skeleton key={index} height={120} />
+        ))}
         emptyState={
           <EmptyState icon="forum-outline" title={t('support.empty.title')} message={t('support.empty.message')} />
         }

@@ -4,7 +4,7 @@ import { z } from 'zod';
 
 import { requestCode } from '../../api/auth';
 import { useSession } from '../../auth';
-import { Button, Logo, Notice, PhoneField, Screen, Text } from '../../components';
+import { Logo, Notice, PhoneField, Screen, SubmitButton, Text } from '../../components';
 import { useForm } from '../../hooks';
 import type { ScreenProps } from '../../navigation';
 import { createPhoneSchema } from '../../utils';
@@ -33,13 +33,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
       header={null}
       footer={
         <>
-          <Notice message={form.submitError} />
-          <Button
-            label={form.submitError ? t('common.retry') : t('auth.welcome.sendCode')}
-            isLoading={form.isSubmitting}
-            requiresNetwork
-            onPress={form.submit}
-          />
+          <SubmitButton form={form} label={form.submitError ? t('common.retry') : t('auth.welcome.sendCode')} />
           <LegalLinks />
         </>
       }
