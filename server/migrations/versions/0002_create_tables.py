@@ -15,9 +15,6 @@ def upgrade() -> None:
         sa.Column("phone", sa.String(), nullable=True),
         sa.Column("role", sa.Enum("client", "dietitian", name="role", native_enum=False, length=40), nullable=False),
         sa.Column("full_name", sa.String(collation="tr-x-icu"), nullable=False),
-        sa.Column(
-            "search_name", sa.String(), sa.Computed("fold_search_text(full_name)", persisted=True), nullable=True
-        ),
         sa.Column("photo_name", sa.String(), nullable=True),
         sa.Column("locale", sa.Enum("tr", "en", name="locale", native_enum=False, length=40), nullable=False),
         sa.Column("accepted_terms_at", sa.DateTime(timezone=True), nullable=False),
@@ -29,7 +26,6 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_users")),
         sa.UniqueConstraint("phone", name=op.f("uq_users_phone")),
     )
-    op.create_index(op.f("ix_users_role"), "users", ["role"], unique=False, postgresql_include=["id", "search_name"])
     op.create_table(
         "verification_codes",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -166,6 +162,10 @@ def upgrade() -> None:
     op.create_table(
         "dietitian_profiles",
         sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("dietitian_name", sa.String(collation="tr-x-icu"), nullable=False),
+        sa.Column(
+            "search_name", sa.String(), sa.Computed("fold_search_text(dietitian_name)", persisted=True), nullable=True
+        ),
         sa.Column("bio", sa.String(), nullable=False),
         sa.Column(
             "specialties",
@@ -227,6 +227,15 @@ def upgrade() -> None:
         ],
         unique=False,
         postgresql_where=sa.text("published"),
+        postgresql_include=[
+            "search_name",
+            "city",
+            "modes",
+            "specialties",
+            "rating_avg",
+            "price_online",
+            "price_in_person",
+        ],
     )
     op.create_index(
         "ix_dietitian_profiles_price_in_person",
@@ -240,6 +249,15 @@ def upgrade() -> None:
         ],
         unique=False,
         postgresql_where=sa.text("published"),
+        postgresql_include=[
+            "search_name",
+            "city",
+            "modes",
+            "specialties",
+            "rating_avg",
+            "price_online",
+            "price_in_person",
+        ],
     )
     op.create_index(
         "ix_dietitian_profiles_price_online",
@@ -253,6 +271,15 @@ def upgrade() -> None:
         ],
         unique=False,
         postgresql_where=sa.text("published"),
+        postgresql_include=[
+            "search_name",
+            "city",
+            "modes",
+            "specialties",
+            "rating_avg",
+            "price_online",
+            "price_in_person",
+        ],
     )
     op.create_index(
         "ix_dietitian_profiles_rating",
@@ -260,7 +287,15 @@ def upgrade() -> None:
         [sa.literal_column("(COALESCE(rating_avg, 0::numeric))"), "rating_count", "user_id"],
         unique=False,
         postgresql_where=sa.text("published"),
-        postgresql_include=["city", "modes", "specialties", "rating_avg"],
+        postgresql_include=[
+            "search_name",
+            "city",
+            "modes",
+            "specialties",
+            "rating_avg",
+            "price_online",
+            "price_in_person",
+        ],
     )
     op.create_table(
         "programs",
@@ -724,16 +759,57 @@ def downgrade() -> None:
         "ix_dietitian_profiles_rating",
         table_name="dietitian_profiles",
         postgresql_where=sa.text("published"),
-        postgresql_include=["city", "modes", "specialties", "rating_avg"],
+        postgresql_include=[
+            "search_name",
+            "city",
+            "modes",
+            "specialties",
+            "rating_avg",
+            "price_online",
+            "price_in_person",
+        ],
     )
     op.drop_index(
-        "ix_dietitian_profiles_price_online", table_name="dietitian_profiles", postgresql_where=sa.text("published")
+        "ix_dietitian_profiles_price_online",
+        table_name="dietitian_profiles",
+        postgresql_where=sa.text("published"),
+        postgresql_include=[
+            "search_name",
+            "city",
+            "modes",
+            "specialties",
+            "rating_avg",
+            "price_online",
+            "price_in_person",
+        ],
     )
     op.drop_index(
-        "ix_dietitian_profiles_price_in_person", table_name="dietitian_profiles", postgresql_where=sa.text("published")
+        "ix_dietitian_profiles_price_in_person",
+        table_name="dietitian_profiles",
+        postgresql_where=sa.text("published"),
+        postgresql_include=[
+            "search_name",
+            "city",
+            "modes",
+            "specialties",
+            "rating_avg",
+            "price_online",
+            "price_in_person",
+        ],
     )
     op.drop_index(
-        "ix_dietitian_profiles_lowest_price", table_name="dietitian_profiles", postgresql_where=sa.text("published")
+        "ix_dietitian_profiles_lowest_price",
+        table_name="dietitian_profiles",
+        postgresql_where=sa.text("published"),
+        postgresql_include=[
+            "search_name",
+            "city",
+            "modes",
+            "specialties",
+            "rating_avg",
+            "price_online",
+            "price_in_person",
+        ],
     )
     op.drop_index(op.f("ix_dietitian_profiles_city"), table_name="dietitian_profiles")
     op.drop_table("dietitian_profiles")
@@ -770,5 +846,4 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_verification_codes_ip_hash"), table_name="verification_codes")
     op.drop_index(op.f("ix_verification_codes_created_at"), table_name="verification_codes")
     op.drop_table("verification_codes")
-    op.drop_index(op.f("ix_users_role"), table_name="users", postgresql_include=["id", "search_name"])
     op.drop_table("users")
