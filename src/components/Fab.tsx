@@ -3,10 +3,10 @@ import { FAB } from 'react-native-paper';
 
 import { useBottomInset } from '../hooks/useBottomInset';
 import { useIsOffline } from '../offline/connectivity';
-import { colors, radius, spacing } from '../theme';
+import { radius, spacing } from '../theme';
 import type { IconName } from './Icon';
 
-export const FAB_SIZE = 56;
+export const FLOATING_BUTTON_DIAMETER = 56;
 
 interface FabProps {
   label: string;
@@ -22,15 +22,14 @@ export function Fab({ label, onPress, icon = 'plus', requiresNetwork = false }: 
     <FAB
       icon={icon}
       accessibilityLabel={label}
-      customSize={FAB_SIZE}
+      customSize={FLOATING_BUTTON_DIAMETER}
       disabled={isDisabled}
       onPress={() => onPress()}
-      style={[styles.fab, isDisabled && styles.disabled, { bottom }]}
+      style={[styles.fab, { bottom }]}
     />
   );
 }
 
 const styles = StyleSheet.create({
   fab: { position: 'absolute', right: spacing.screen, borderRadius: radius.full },
-  disabled: { backgroundColor: colors.raised },
 });

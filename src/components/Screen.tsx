@@ -1,14 +1,15 @@
-import { createContext, useContext, type ReactNode } from 'react';
+import { createContext, useContext, useState, type ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useBottomInset } from '../hooks/useBottomInset';
 import { colors, layout, spacing } from '../theme';
-import { FAB_SIZE } from './Fab';
+import { FLOATING_BUTTON_DIAMETER } from './Fab';
 import { FormScrollView } from './FormScrollView';
 import { KeyboardSafeView } from './KeyboardSafeView';
 import { OfflineBanner } from './OfflineBanner';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
+import { useSnackbarClearance } from './SnackbarProvider';
 import { useRefreshControl } from './useRefreshControl';
 
 interface ScreenProps extends ScreenHeaderProps {
@@ -47,7 +48,10 @@ export function Screen({
   const insets = useSafeAreaInsets();
   const bottomInset = useBottomInset();
   const refreshControl = useRefreshControl(onRefresh);
-  const paddingBottom = spacing.screen + (footer ? 0 : bottomInset) + (fab ? FAB_SIZE + spacing.md : 0);
+  const [footerHeight, setFooterHeight] = useState(0);
+  const fabHeight = fab ? FLOATING_BUTTON_DIAMETER + spacing.md : 0;
+  const paddingBottom = spacing.screen + (footer ? 0 : bottomInset) + fabHeight;
+  useSnackbarClearance((footer ? footerHeight : bottomInset) + fabHeight);
 
   return (
     <KeyboardSafeView style={[styles.screen, { paddingTop: insets.top + spacing.sm }]}>
@@ -67,7 +71,14 @@ export function Screen({
           <View style={[layout.fill, contentStyle]}>{children}</View>
         )}
       </ContentBottomPaddingContext>
-      {footer ? <View style={[styles.footer, { paddingBottom: bottomInset + spacing.md }]}>{footer}</View> : null}
+      {footer ? (
+        <View
+          onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
+          style={[styles.footer, { paddingBottom: bottomInset + spacing.md }]}
+        >
+          {footer}
+        </View>
+      ) : null}
       {fab}
     </KeyboardSafeView>
   );

@@ -11,20 +11,17 @@ import { Text } from './Text';
 export interface ScreenHeaderProps {
   title?: string;
   actions?: ReactNode;
-  onBack?(): void;
 }
 
 /** A large title on a tab; a back button and a centered title on a detail screen. */
-export function ScreenHeader({ title, actions, onBack }: ScreenHeaderProps) {
+export function ScreenHeader({ title, actions }: ScreenHeaderProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isTabScreen = useIsTabScreen();
 
   return (
     <View style={layout.rowTight}>
-      {!isTabScreen && (
-        <IconButton icon="chevron-left" label={t('common.back')} onPress={onBack ?? navigation.goBack} />
-      )}
+      {!isTabScreen && <IconButton icon="chevron-left" label={t('common.back')} onPress={navigation.goBack} />}
       <View style={layout.fill}>
         {title ? (
           <Text

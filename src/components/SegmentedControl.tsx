@@ -3,8 +3,11 @@ import { StyleSheet, View } from 'react-native';
 import { useIsNarrowWindow } from '../hooks/useIsNarrowWindow';
 import { colors, layout, radius, sizes, spacing } from '../theme';
 import { Icon, type IconName } from './Icon';
-import { Text } from './Text';
+import { MAX_FONT_SCALE, Text } from './Text';
 import { Touchable } from './Touchable';
+
+// Four labels have no room for more in a narrow window.
+const NARROW_MAX_FONT_SCALE = 1.15;
 
 interface SegmentedControlProps<Value> {
   options: readonly { value: Value; label: string; icon?: IconName }[];
@@ -39,7 +42,13 @@ export function SegmentedControl<Value extends string | number>({
           >
             <View style={[styles.segment, isSelected && styles.selected]}>
               {option.icon && !isNarrow && <Icon name={option.icon} size={16} color={color} />}
-              <Text variant="label" color={color} align="center" style={layout.shrink}>
+              <Text
+                variant="label"
+                color={color}
+                align="center"
+                maxFontSizeMultiplier={isNarrow ? NARROW_MAX_FONT_SCALE : MAX_FONT_SCALE}
+                style={layout.shrink}
+              >
                 {option.label}
               </Text>
             </View>

@@ -1,4 +1,5 @@
-import { createContext, useMemo, useState, type ReactNode } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { createContext, useEffect, useMemo, useState, type ReactNode } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -32,14 +33,30 @@ interface Message {
 }
 
 const SnackbarContext = createContext<SnackbarApi | null>(null);
+const CoveredHeightContext = createContext<((height: number) => void) | null>(null);
 
 export function useSnackbar(): SnackbarApi {
   return useRequiredContext(SnackbarContext, 'SnackbarContext');
 }
 
+/** Keeps the snackbar above the lowest `coveredHeight` points of the window while the calling screen is focused. */
+export function useSnackbarClearance(coveredHeight: number): void {
+  const setCoveredHeight = useRequiredContext(CoveredHeightContext, 'CoveredHeightContext');
+  const isScreenFocused = useIsFocused();
+
+  useEffect(() => {
+    if (isScreenFocused) {
+      setCoveredHeight(coveredHeight);
+    }
+  }, [isScreenFocused, coveredHeight, setCoveredHeight]);
+}
+
 export function SnackbarProvider({ children }: { children: ReactNode }) {
   const insets = useSafeAreaInsets();
   const [message, setMessage] = useState<Message | null>(null);
+  const [coveredHeight, setCoveredHeight] = useState(0);
+  // The minimum also clears the button of an open sheet.
+  const paddingBottom = Math.max(coveredHeight, insets.bottom + sizes.tabBar) + spacing.sm;
 
   const snackbarApi = useMemo<SnackbarApi>(() => {
     function showSnackbar(content: Omit<Message, 'id'>) {
@@ -55,7 +72,7 @@ export function SnackbarProvider({ children }: { children: ReactNode }) {
 
   return (
     <SnackbarContext value={snackbarApi}>
-      {children}
+      <CoveredHeightContext value={setCoveredHeight}>{children}</CoveredHeightContext>
       <KeyboardSafeView style={[StyleSheet.absoluteFill, styles.overlay]}>
         <View style={[layout.fill, styles.overlay]}>
           {message && (
@@ -65,7 +82,7 @@ export function SnackbarProvider({ children }: { children: ReactNode }) {
               action={message.action}
               duration={message.isError || message.action ? ERROR_DURATION_MS : MESSAGE_DURATION_MS}
               onDismiss={() => setMessage(null)}
-              wrapperStyle={[styles.wrapper, { paddingBottom: insets.bottom + sizes.tabBar + spacing.md }]}
+              wrapperStyle={[styles.wrapper, { paddingBottom }]}
               style={styles.snackbar}
             >
               <View style={layout.row}>

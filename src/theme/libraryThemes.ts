@@ -1,14 +1,16 @@
 import { DarkTheme, type Theme as NavigationTheme } from '@react-navigation/native';
 import type { CalendarProps } from 'react-native-calendars';
-import { configureFonts, MD3DarkTheme, type MD3Theme } from 'react-native-paper';
+import { configureFonts, DefaultTheme, type MD3Theme } from 'react-native-paper';
 
 import { colors, tones, typography } from './tokens';
 
+// Paper's Babel plugin has no mapping for `MD3DarkTheme`, so importing it would bundle the whole library.
 export const paperTheme: MD3Theme = {
-  ...MD3DarkTheme,
+  ...DefaultTheme,
+  dark: true,
   fonts: configureFonts({ config: { fontFamily: 'System', letterSpacing: 0 } }),
   colors: {
-    ...MD3DarkTheme.colors,
+    ...DefaultTheme.colors,
     primary: colors.primary,
     onPrimary: colors.onPrimary,
     primaryContainer: colors.primary,
@@ -21,6 +23,8 @@ export const paperTheme: MD3Theme = {
     onSurface: colors.text,
     surfaceVariant: colors.raised,
     onSurfaceVariant: colors.textSecondary,
+    surfaceDisabled: colors.raised,
+    onSurfaceDisabled: colors.textDisabled,
     inverseSurface: colors.selected,
     inverseOnSurface: colors.text,
     inversePrimary: colors.primary,
