@@ -111,6 +111,15 @@ test('loads again on Retry after an error', async () => {
   expect(await screen.findByText('Empty')).toBeOnTheScreen();
 });
 
+test('removes cached rows once the server answers not_found', async () => {
+  await renderLoadedList();
+  server.onGet('/appointments').reply(404, createErrorBody('not_found'));
+
+  await pressButton('Refetch');
+
+  await waitFor(() => expect(screen.queryByText('Row 1')).toBeNull());
+});
+
 test('appends the next page at the end of the list', async () => {
   server
     .onGet('/appointments')

@@ -5,7 +5,7 @@ import { useLanguage } from '../i18n/useLanguage';
 
 export type Reminder = Schema<'ReminderRead'>;
 
-export function useReminders() {
+export function useUpcomingReminders() {
   const { language: locale } = useLanguage();
   return useQuery({
     queryKey: [...queryRoots.reminders, locale],

@@ -17,12 +17,6 @@ export function formatNumber(value: number, fractionDigits = 0): string {
     .replace(/\d+/, (wholePart) => wholePart.replace(/\B(?=(\d{3})+$)/g, group));
 }
 
-/** "72,5" or "72": at most one decimal. */
-export function formatDecimal(value: number): string {
-  const roundedValue = Math.round(value * 10) / 10;
-  return formatNumber(roundedValue, Number.isInteger(roundedValue) ? 0 : 1);
-}
-
 /** "%6" in Turkish and "6%" in English, for a `ratio` of 0.06. */
 export function formatPercent(ratio: number): string {
   const percentage = formatNumber(ratio * 100);
