@@ -47,7 +47,7 @@ test('calendar sheets', async ({ page, demoDietitian, openApp, capture }) => {
   await pressButton(page, /^Kapat$/);
   await pressButton(page, /^3 Mart Çarşamba, \d+ randevu/);
   await capture('calendar-day');
-  await page.getByRole('dialog').getByRole('button', { name: 'Zaman kapat' }).click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Saat kapat' }).click();
   await page.getByRole('textbox').fill('Kongre');
   await capture('block-form');
   await page.getByRole('switch', { name: 'Tüm gün' }).click();

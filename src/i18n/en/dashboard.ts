@@ -25,8 +25,6 @@ export const dashboard: typeof turkish = {
   },
   pendingRequests: 'Pending requests',
   monthIncome: '{{month}} income',
-  appointmentCount_one: '{{count}} appointment',
-  appointmentCount_other: '{{count}} appointments',
   awaitingOutcome: 'Awaiting an outcome',
   emptyToday: { title: 'No appointments today', action: 'Open calendar' },
 };

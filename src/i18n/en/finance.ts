@@ -22,7 +22,8 @@ export const finance: typeof turkish = {
   },
   empty: {
     title: 'No entries this month',
-    message: 'Completed sessions appear here by themselves. You can add other income and expenses.',
+    message: 'Completed sessions appear here automatically. You can add other income and expenses.',
+    action: 'Add income or expense',
   },
   entry: {
     add: 'Add entry',

@@ -18,7 +18,7 @@ export const calendar = {
     'Kapattığınız zamanda {{count}} randevu var. Hiçbiri iptal edilmedi; tek tek açıp karar verebilirsiniz.',
   block: {
     name: 'Kapalı',
-    add: 'Zaman kapat',
+    add: 'Saat kapat',
     addHint: 'Danışanlar bu aralığa randevu alamaz.',
     allDay: 'Tüm gün',
     startDate: 'Başlangıç günü',

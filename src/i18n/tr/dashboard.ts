@@ -19,8 +19,6 @@ export const dashboard = {
   },
   pendingRequests: 'Bekleyen istek',
   monthIncome: '{{month}} geliri',
-  appointmentCount_one: '{{count}} randevu',
-  appointmentCount_other: '{{count}} randevu',
-  awaitingOutcome: 'Sonuç bekleyen görüşmeler',
+  awaitingOutcome: 'Sonuç bekleyenler',
   emptyToday: { title: 'Bugün randevunuz yok', action: 'Takvimi aç' },
 };

@@ -19,8 +19,9 @@ export const finance = {
     other: 'Diğer',
   },
   empty: {
-    title: 'Bu ayda kayıt yok',
+    title: 'Bu ay için kayıt yok',
     message: 'Tamamladığınız seanslar buraya kendiliğinden eklenir. Diğer gelir ve giderleri siz ekleyebilirsiniz.',
+    action: 'Gelir ya da gider ekle',
   },
   entry: {
     add: 'Kayıt ekle',
@@ -43,7 +44,7 @@ export const finance = {
     lastSixMonths: 'Son altı ay',
     monthSummary: '{{month}}: gelir {{income}}, gider {{expense}}',
     appointments: 'Randevular',
-    noAppointments: 'Bu ayda randevu yok.',
+    noAppointments: 'Bu ay için randevu yok.',
     noShow: 'gelmedi',
     noShowRate: 'Gelmeme oranı',
     cancelledByClient: 'Danışan iptali',

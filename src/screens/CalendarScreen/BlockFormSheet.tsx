@@ -4,11 +4,11 @@ import { z } from 'zod';
 
 import { getServerNow, hasErrorCode, type Schema } from '../../api';
 import { useCreateBlock } from '../../api/calendar';
-import { BottomSheet, Button, DateField, Field, Notice, Text, TextField, TimeField } from '../../components';
+import { BottomSheet, DateField, Field, SubmitButton, Text, TextField, TimeField } from '../../components';
 import { Toggle } from '../../components/practice';
 import { useConfirmDiscard, useForm, type Form } from '../../hooks';
 import { layout } from '../../theme';
-import { toDateKey, type DateInput } from '../../utils';
+import { createTextSchema, toDateKey, type DateInput } from '../../utils';
 import { createBlockValues, moveBlockStart, toBlockBody, type BlockValues } from './blockValues';
 
 const MAX_REASON_LENGTH = 200;
@@ -32,10 +32,7 @@ export function BlockFormSheet({ initialStart, onCreated, onDismiss }: BlockForm
       startTime: z.string(),
       endDate: z.string(),
       endTime: z.string(),
-      reason: z
-        .string()
-        .trim()
-        .max(MAX_REASON_LENGTH, t('common.validation.tooLong', { max: MAX_REASON_LENGTH })),
+      reason: createTextSchema(MAX_REASON_LENGTH),
     }),
     async onSubmit(values) {
       try {
@@ -58,17 +55,7 @@ export function BlockFormSheet({ initialStart, onCreated, onDismiss }: BlockForm
       title={t('calendar.block.add')}
       subtitle={t('calendar.block.addHint')}
       onDismiss={async () => (await confirmDiscard()) && onDismiss()}
-      footer={
-        <>
-          <Notice message={form.submitError} />
-          <Button
-            label={t('calendar.block.submit')}
-            isLoading={form.isSubmitting}
-            requiresNetwork
-            onPress={form.submit}
-          />
-        </>
-      }
+      footer={<SubmitButton form={form} label={t('calendar.block.submit')} />}
     >
       <View style={layout.rowBetween}>
         <Text variant="bodyStrong">{t('calendar.block.allDay')}</Text>

@@ -18,6 +18,7 @@ function HourLabels({ scale }: { scale: GridScale }) {
           variant="small"
           color="textSecondary"
           align="right"
+          numberOfLines={1}
           maxFontSizeMultiplier={MAX_GRID_FONT_SCALE}
           style={{ height: scale.hourHeight }}
         >

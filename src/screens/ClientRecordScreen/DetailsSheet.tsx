@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useUpdateRecord, type ClientRecord } from '../../api/records';
-import { BottomSheet, Button, Notice, TextField } from '../../components';
+import { BottomSheet, SubmitButton, TextField } from '../../components';
 import { useConfirmDiscard, useForm } from '../../hooks';
 import { layout } from '../../theme';
 import { createDetailsSchema, MAX_GOAL_LENGTH } from './formSchemas';
@@ -29,12 +29,7 @@ export function DetailsSheet({ record, onDismiss }: { record: ClientRecord; onDi
       title={t('records.details.edit')}
       subtitle={record.client.fullName}
       onDismiss={async () => (await confirmDiscard()) && onDismiss()}
-      footer={
-        <>
-          <Notice message={form.submitError} />
-          <Button label={t('common.save')} onPress={form.submit} isLoading={form.isSubmitting} requiresNetwork />
-        </>
-      }
+      footer={<SubmitButton form={form} label={t('common.save')} />}
     >
       <View style={layout.columns}>
         <TextField

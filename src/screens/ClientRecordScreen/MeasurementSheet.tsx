@@ -5,7 +5,7 @@ import { v4 as generateUuid } from 'uuid';
 
 import { getServerNow } from '../../api';
 import { useSaveMeasurement, type ClientRecord, type Measurement } from '../../api/records';
-import { BottomSheet, Button, DateField, Notice, TextField, useSnackbar } from '../../components';
+import { BottomSheet, Button, DateField, SubmitButton, TextField, useSnackbar } from '../../components';
 import { useConfirmDiscard, useForm } from '../../hooks';
 import { layout } from '../../theme';
 import { toDateKey } from '../../utils';
@@ -56,12 +56,7 @@ export function MeasurementSheet({ record, measurement, onDismiss }: Measurement
       title={t(measurement ? 'records.measurements.edit' : 'records.measurements.add')}
       subtitle={record.client.fullName}
       onDismiss={async () => (await confirmDiscard()) && onDismiss()}
-      footer={
-        <>
-          <Notice message={form.submitError} />
-          <Button label={t('common.save')} onPress={form.submit} isLoading={form.isSubmitting} requiresNetwork />
-        </>
-      }
+      footer={<SubmitButton form={form} label={t('common.save')} />}
     >
       <View style={layout.columns}>
         {METRICS.map((metric) => (

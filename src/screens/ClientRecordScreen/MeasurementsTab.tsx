@@ -17,7 +17,7 @@ function MeasurementValues({ measurement: { date, weightKg, waistCm } }: { measu
   const { t } = useTranslation();
   return (
     <>
-      <Text variant="bodySmall" style={layout.fill}>
+      <Text variant="bodySmall" style={styles.measurementDate}>
         {formatCompactDate(date, getServerNow())}
       </Text>
       <Text variant="bodyStrong">{weightKg === null ? EMPTY_VALUE : formatMetricValue(weightKg, 'weightKg')}</Text>

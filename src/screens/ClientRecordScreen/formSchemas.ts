@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { getServerNow } from '../../api';
 import { i18n } from '../../i18n';
-import { parseDecimal, toDateKey, toIstanbulDate } from '../../utils';
+import { createTextSchema, parseDecimal, toDateKey, toIstanbulDate } from '../../utils';
 
 export const MAX_GOAL_LENGTH = 500;
 
@@ -28,10 +28,7 @@ export function createDetailsSchema() {
   return z.object({
     birthYear: createNumberSchema('integer', 1900, toIstanbulDate(getServerNow()).getFullYear()),
     heightCm: createNumberSchema('integer', 50, 250),
-    goal: z
-      .string()
-      .trim()
-      .max(MAX_GOAL_LENGTH, i18n.t('common.validation.tooLong', { max: MAX_GOAL_LENGTH })),
+    goal: createTextSchema(MAX_GOAL_LENGTH),
   });
 }
 

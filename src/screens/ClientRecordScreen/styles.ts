@@ -15,6 +15,9 @@ export const styles = StyleSheet.create({
   progressCard: { gap: spacing.xs, paddingTop: spacing.md },
   spread: { justifyContent: 'space-between' },
   measurementRow: {
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    rowGap: 0,
     minHeight: 48,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.sm,
@@ -25,6 +28,7 @@ export const styles = StyleSheet.create({
   },
   firstRow: { borderTopWidth: 1, borderTopLeftRadius: radius.card, borderTopRightRadius: radius.card },
   lastRow: { borderBottomLeftRadius: radius.card, borderBottomRightRadius: radius.card },
+  measurementDate: { flexGrow: 1 },
   waist: { minWidth: 82 },
   timelineEntry: { paddingLeft: spacing.screen, paddingBottom: spacing.md },
   timelineRail: {

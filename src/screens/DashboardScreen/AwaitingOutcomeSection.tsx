@@ -10,8 +10,8 @@ import { isActionAllowed } from '../../utils/appointments';
 import { styles } from './styles';
 
 const OUTCOME_BUTTONS = [
-  { action: 'no_show', icon: 'account-off-outline', color: 'text', background: 'raised' },
-  { action: 'complete', icon: 'check-bold', color: 'primary', background: 'raised' },
+  { action: 'no_show', icon: 'account-off-outline', color: 'text' },
+  { action: 'complete', icon: 'check-bold', color: 'primary' },
 ] as const;
 
 interface OutcomeRowProps {
@@ -40,6 +40,7 @@ function OutcomeRow({ appointment, now, onPress }: OutcomeRowProps) {
         <IconButton
           key={action}
           {...appearance}
+          background="raised"
           label={`${t(`appointments.actions.${action}`)}: ${name}, ${time}`}
           isLoading={runningAction === action}
           isDisabled={runningAction !== null || !isActionAllowed(appointment, action, now)}
@@ -70,7 +71,7 @@ export function AwaitingOutcomeSection({ appointments, totalCount, now, onSelect
         <Text role="heading" variant="label" color="warning" style={layout.shrink}>
           {t('dashboard.awaitingOutcome')}
         </Text>
-        <Badge tone="warning" label={t('dashboard.appointmentCount', { count: totalCount })} />
+        <Badge tone="warning" label={String(totalCount)} />
       </View>
       {appointments.map((appointment) => (
         <OutcomeRow key={appointment.id} appointment={appointment} now={now} onPress={() => onSelect(appointment.id)} />

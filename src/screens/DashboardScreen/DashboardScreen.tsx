@@ -20,7 +20,10 @@ function DashboardSkeleton() {
   return (
     <>
       <Skeleton height={170} />
-      <Skeleton height={112} />
+      <View style={layout.columns}>
+        <Skeleton height={112} />
+        <Skeleton height={112} />
+      </View>
       <SkeletonRows count={3} />
     </>
   );

@@ -22,26 +22,28 @@ export function NextAppointmentCard({ appointment, now }: { appointment: Appoint
       <Touchable
         aria-label={t('dashboard.next.open', { name, time })}
         onPress={() => navigation.navigate('AppointmentDetail', { appointmentId: id })}
-        style={layout.row}
+        style={styles.nextSummary}
       >
-        <View style={styles.nextSummary}>
-          <Badge
-            tone="primary"
-            icon="timer-outline"
-            label={
-              remainingMs > 0
-                ? t('dashboard.next.startsIn', { duration: formatDuration(remainingMs) })
-                : t('dashboard.next.inProgress')
-            }
-          />
-          <Text variant="value" numberOfLines={2}>
-            {name}
-          </Text>
-          <Text variant="caption" color="textSecondary">
-            {`${time} · ${t(`common.mode.${mode}`)}`}
-          </Text>
+        <Badge
+          tone="primary"
+          icon="timer-outline"
+          label={
+            remainingMs > 0
+              ? t('dashboard.next.startsIn', { duration: formatDuration(remainingMs) })
+              : t('dashboard.next.inProgress')
+          }
+        />
+        <View style={layout.row}>
+          <View style={layout.fill}>
+            <Text variant="value" numberOfLines={2}>
+              {name}
+            </Text>
+            <Text variant="caption" color="textSecondary">
+              {`${time} · ${t(`common.mode.${mode}`)}`}
+            </Text>
+          </View>
+          <Avatar name={client.fullName} photoUrl={client.photoUrl} />
         </View>
-        <Avatar name={client.fullName} photoUrl={client.photoUrl} />
       </Touchable>
       <JoinCallButton appointment={appointment} />
     </Card>

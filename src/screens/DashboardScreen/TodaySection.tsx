@@ -26,7 +26,7 @@ export function TodaySection({ date, now, appointments, onSelect, onOpenCalendar
     <>
       <SectionHeader
         title={formatRelativeDay(date, now)}
-        trailing={count > 0 && t('dashboard.appointmentCount', { count })}
+        trailing={count > 0 && t('calendar.appointmentCount', { count })}
       />
       <View style={layout.stackTight}>
         {appointments.map((appointment) => (

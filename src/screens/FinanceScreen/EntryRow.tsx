@@ -24,19 +24,21 @@ export function EntryRow({ entry, onPress }: { entry: LedgerEntry; onPress(): vo
       style={[layout.row, styles.entryRow]}
     >
       <IconBubble name={CATEGORY_ICONS[entry.category]} tone={tone} />
-      <View style={layout.fill}>
-        <Text variant="bodyStrong" numberOfLines={1}>
-          {title}
-        </Text>
-        {subtitle ? (
-          <Text variant="caption" color="textSecondary" numberOfLines={1}>
-            {subtitle}
+      <View style={styles.entryBody}>
+        <View style={styles.entryText}>
+          <Text variant="bodyStrong" numberOfLines={1}>
+            {title}
           </Text>
-        ) : null}
+          {subtitle ? (
+            <Text variant="caption" color="textSecondary" numberOfLines={1}>
+              {subtitle}
+            </Text>
+          ) : null}
+        </View>
+        <Text variant="bodyStrong" color={tone}>
+          {`${entry.type === 'income' ? '+' : '−'}${amount}`}
+        </Text>
       </View>
-      <Text variant="bodyStrong" color={tone}>
-        {`${entry.type === 'income' ? '+' : '−'}${amount}`}
-      </Text>
     </Card>
   );
 }

@@ -9,8 +9,8 @@ import {
   Chip,
   DateField,
   Field,
-  Notice,
   SegmentedControl,
+  SubmitButton,
   TextField,
   useSnackbar,
 } from '../../components';
@@ -52,12 +52,7 @@ export function EntrySheet({ entry, month, onSaved, onDismiss }: EntrySheetProps
       title={t(entry ? 'finance.entry.edit' : 'finance.entry.add')}
       subtitle={client ? t('finance.entry.linkedTo', { name: formatPersonName(client) }) : undefined}
       onDismiss={async () => (await confirmDiscard()) && onDismiss()}
-      footer={
-        <>
-          <Notice message={form.submitError} />
-          <Button label={t('common.save')} onPress={form.submit} isLoading={form.isSubmitting} requiresNetwork />
-        </>
-      }
+      footer={<SubmitButton form={form} label={t('common.save')} />}
     >
       {!client && (
         <SegmentedControl

@@ -23,6 +23,7 @@ export function FinanceScreen() {
   const [view, setView] = useState<(typeof VIEWS)[number]>('accounting');
   const [openSheet, setOpenSheet] = useState<{ entry?: LedgerEntry } | null>(null);
   const invalidate = useInvalidateQueries();
+  const addEntry = () => setOpenSheet({});
   const isAccounting = view === 'accounting';
 
   return (
@@ -31,7 +32,7 @@ export function FinanceScreen() {
       isScrollable={!isAccounting}
       onRefresh={() => invalidate('reports')}
       actions={!isAccounting && <ExportReportButton month={month} />}
-      fab={isAccounting && <Fab label={t('finance.entry.add')} onPress={() => setOpenSheet({})} requiresNetwork />}
+      fab={isAccounting && <Fab label={t('finance.entry.add')} onPress={addEntry} requiresNetwork />}
       toolbar={
         <>
           <SegmentedControl
@@ -44,7 +45,7 @@ export function FinanceScreen() {
       }
     >
       {isAccounting ? (
-        <LedgerList key={month} month={month} onEdit={(entry) => setOpenSheet({ entry })} />
+        <LedgerList key={month} month={month} onAdd={addEntry} onEdit={(entry) => setOpenSheet({ entry })} />
       ) : (
         <ReportView month={month} currentMonth={currentMonth} onSelectMonth={selectMonth} />
       )}

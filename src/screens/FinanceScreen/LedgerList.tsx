@@ -13,10 +13,11 @@ import { useRemoveEntry } from './useRemoveEntry';
 
 interface LedgerListProps {
   month: string;
+  onAdd(): void;
   onEdit(entry: LedgerEntry): void;
 }
 
-export function LedgerList({ month, onEdit }: LedgerListProps) {
+export function LedgerList({ month, onAdd, onEdit }: LedgerListProps) {
   const { t } = useTranslation();
   const query = useLedger(month);
   const isOffline = useIsOffline();
@@ -59,7 +60,12 @@ export function LedgerList({ month, onEdit }: LedgerListProps) {
         </>
       }
       emptyState={
-        <EmptyState icon="wallet-outline" title={t('finance.empty.title')} message={t('finance.empty.message')} />
+        <EmptyState
+          icon="wallet-outline"
+          title={t('finance.empty.title')}
+          message={t('finance.empty.message')}
+          action={{ label: t('finance.empty.action'), variant: 'secondary', requiresNetwork: true, onPress: onAdd }}
+        />
       }
     />
   );

@@ -1,7 +1,7 @@
-import { Fragment } from 'react';
+import { Fragment, useId } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import Svg, { Rect } from 'react-native-svg';
+import Svg, { ClipPath, Defs, G, Rect } from 'react-native-svg';
 
 import type { MonthTotals } from '../../api/ledger';
 import { Text, Touchable } from '../../components';
@@ -15,6 +15,35 @@ const CHART_HEIGHT = 116;
 const BAR_WIDTH = 16;
 const BAR_GAP = 3;
 const UNSELECTED_OPACITY = 0.55;
+
+function MonthBars({ totals, largestTotal, opacity }: { totals: MonthTotals; largestTotal: number; opacity: number }) {
+  const clipId = useId();
+  return (
+    <Svg width={2 * BAR_WIDTH + BAR_GAP} height={CHART_HEIGHT}>
+      {ENTRY_TYPES.map((type, index) => {
+        const track = { x: index * (BAR_WIDTH + BAR_GAP), width: BAR_WIDTH, height: CHART_HEIGHT, rx: BAR_WIDTH / 2 };
+        // The bar is a second track, moved down and clipped, so that a small value keeps its proportion and its shape.
+        return (
+          <Fragment key={type}>
+            <Defs>
+              <ClipPath id={clipId + type}>
+                <Rect {...track} />
+              </ClipPath>
+            </Defs>
+            <Rect {...track} fill={colors.raised} />
+            <G clipPath={`url(#${clipId + type})`} opacity={opacity}>
+              <Rect
+                {...track}
+                y={CHART_HEIGHT * (1 - totals[type] / largestTotal)}
+                fill={colors[ENTRY_TYPE_TONES[type]]}
+              />
+            </G>
+          </Fragment>
+        );
+      })}
+    </Svg>
+  );
+}
 
 interface MonthChartProps {
   months: MonthTotals[];
@@ -43,24 +72,7 @@ export function MonthChart({ months, selectedMonth, onSelectMonth }: MonthChartP
             onPress={() => onSelectMonth(totals.month)}
             style={styles.chartColumn}
           >
-            <Svg width={2 * BAR_WIDTH + BAR_GAP} height={CHART_HEIGHT}>
-              {ENTRY_TYPES.map((type, index) => {
-                const bar = { x: index * (BAR_WIDTH + BAR_GAP), width: BAR_WIDTH, rx: BAR_WIDTH / 2 };
-                const height = (totals[type] / largestTotal) * CHART_HEIGHT;
-                return (
-                  <Fragment key={type}>
-                    <Rect {...bar} height={CHART_HEIGHT} fill={colors.raised} />
-                    <Rect
-                      {...bar}
-                      y={CHART_HEIGHT - height}
-                      height={height}
-                      fill={colors[ENTRY_TYPE_TONES[type]]}
-                      opacity={isSelected ? 1 : UNSELECTED_OPACITY}
-                    />
-                  </Fragment>
-                );
-              })}
-            </Svg>
+            <MonthBars totals={totals} largestTotal={largestTotal} opacity={isSelected ? 1 : UNSELECTED_OPACITY} />
             <Text variant={isSelected ? 'badge' : 'small'} color={isSelected ? 'text' : 'textSecondary'}>
               {formatDate(totals.month, 'monthShort')}
             </Text>

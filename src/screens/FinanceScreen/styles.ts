@@ -8,6 +8,9 @@ export const styles = StyleSheet.create({
   dot: { width: 8, height: 8, borderRadius: radius.full },
   dayHeading: { marginTop: spacing.sm },
   entryRow: { minHeight: 64, paddingVertical: spacing.sm, paddingHorizontal: 14 },
+  // An amount that leaves no room for the text wraps under it.
+  entryBody: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
+  entryText: { flexGrow: 1, flexShrink: 1, flexBasis: 104 },
   categories: { rowGap: 0 },
   chart: { flexDirection: 'row', marginHorizontal: -spacing.sm },
   chartColumn: { flex: 1, alignItems: 'center', gap: spacing.sm },

@@ -6,7 +6,7 @@ import { z } from 'zod';
 import { getServerNow } from '../../api';
 import { useSaveLedgerEntry, type LedgerCategory, type LedgerEntry, type LedgerEntryType } from '../../api/ledger';
 import { useForm } from '../../hooks';
-import { formatAmount, formatMoney, parseAmountKurus, toDateKey } from '../../utils';
+import { createTextSchema, formatAmount, formatMoney, parseAmountKurus, toDateKey } from '../../utils';
 import { ENTRY_TYPES } from './categories';
 
 const MAX_AMOUNT_KURUS = 10_000_000 * 100;
@@ -47,7 +47,7 @@ export function useEntryForm(entry: LedgerEntry | undefined, month: string, onSa
         .pipe(z.number(t('common.validation.amountFormat')).max(MAX_AMOUNT_KURUS, amountTooLarge)),
       category: z.custom<LedgerCategory>((category) => category !== null, t('finance.entry.categoryRequired')),
       date: z.string(),
-      memo: z.string().max(MAX_MEMO_LENGTH, t('common.validation.tooLong', { max: MAX_MEMO_LENGTH })),
+      memo: createTextSchema(MAX_MEMO_LENGTH),
     }),
     async onSubmit(body) {
       await save.mutateAsync(body);

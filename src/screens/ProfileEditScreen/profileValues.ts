@@ -4,7 +4,7 @@ import type { Schema } from '../../api';
 import type { Profile, RequiredField } from '../../api/profile';
 import { createFullNameSchema } from '../../auth';
 import { i18n } from '../../i18n';
-import { formatAmount, formatMoney, parseAmountKurus } from '../../utils';
+import { createTextSchema, formatAmount, formatMoney, parseAmountKurus } from '../../utils';
 
 export const MAX_BIO_LENGTH = 1000;
 const MAX_LICENSE_LENGTH = 50;
@@ -36,7 +36,6 @@ export function toProfileValues(profile: Profile) {
 
 /** Call it during render, so that its messages follow the language. */
 export function createProfileSchema() {
-  const createTextSchema = (max: number) => z.string().trim().max(max, i18n.t('common.validation.tooLong', { max }));
   const priceSchema = z
     .string()
     .trim()

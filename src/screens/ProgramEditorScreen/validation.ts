@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import type { Meal } from '../../api/programs';
 import { i18n } from '../../i18n';
+import { createTextSchema } from '../../utils';
 import { countProgramDays } from '../../utils/programs';
 import type { DraftMeal } from './programDraft';
 
@@ -15,11 +16,7 @@ export function createDetailsSchema() {
   const { t } = i18n;
   return z
     .object({
-      title: z
-        .string()
-        .trim()
-        .min(1, t('common.validation.required'))
-        .max(MAX_TITLE_LENGTH, t('common.validation.tooLong', { max: MAX_TITLE_LENGTH })),
+      title: createTextSchema(MAX_TITLE_LENGTH).min(1, t('common.validation.required')),
       startDate: z.string(),
       endDate: z.string(),
     })

@@ -26,29 +26,31 @@ export function SlotSettings({ form }: { form: Form<WeeklyHours> }) {
           onChange={(minutes) => form.setValue('slotMinutes', minutes)}
         />
       </Field>
-      <View style={layout.rowTight}>
-        <Text variant="label" style={layout.fill}>
+      <View style={layout.wrap}>
+        <Text variant="label" style={styles.bufferLabel}>
           {t('workingHours.buffer')}
         </Text>
-        <IconButton
-          icon="minus"
-          background="raised"
-          label={t('workingHours.decreaseBuffer')}
-          isDisabled={bufferMinutes === 0}
-          onPress={() => form.setValue('bufferMinutes', Math.max(bufferMinutes - BUFFER_STEP_MINUTES, 0))}
-        />
-        <Text variant="bodyStrong" align="center" aria-live="polite" style={styles.bufferValue}>
-          {t('common.time.minutes', { count: bufferMinutes })}
-        </Text>
-        <IconButton
-          icon="plus"
-          background="raised"
-          label={t('workingHours.increaseBuffer')}
-          isDisabled={bufferMinutes === MAX_BUFFER_MINUTES}
-          onPress={() =>
-            form.setValue('bufferMinutes', Math.min(bufferMinutes + BUFFER_STEP_MINUTES, MAX_BUFFER_MINUTES))
-          }
-        />
+        <View style={layout.rowTight}>
+          <IconButton
+            icon="minus"
+            background="raised"
+            label={t('workingHours.decreaseBuffer')}
+            isDisabled={bufferMinutes === 0}
+            onPress={() => form.setValue('bufferMinutes', Math.max(bufferMinutes - BUFFER_STEP_MINUTES, 0))}
+          />
+          <Text variant="bodyStrong" align="center" aria-live="polite" style={styles.bufferValue}>
+            {t('common.time.minutes', { count: bufferMinutes })}
+          </Text>
+          <IconButton
+            icon="plus"
+            background="raised"
+            label={t('workingHours.increaseBuffer')}
+            isDisabled={bufferMinutes === MAX_BUFFER_MINUTES}
+            onPress={() =>
+              form.setValue('bufferMinutes', Math.min(bufferMinutes + BUFFER_STEP_MINUTES, MAX_BUFFER_MINUTES))
+            }
+          />
+        </View>
       </View>
     </Card>
   );

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useWorkingHoursPreview, type WeeklyHours } from '../../api/workingHours';
-import { Button, Notice, Screen, SectionHeader, Text } from '../../components';
+import { Button, Notice, Screen, SectionHeader, SubmitButton, Text } from '../../components';
 import { ConflictsSheet, OnboardingProgress } from '../../components/practice';
 import { CopyDaySheet } from './CopyDaySheet';
 import { DayCard } from './DayCard';
@@ -31,17 +31,7 @@ export function WorkingHoursForm({ savedHours, isOnboarding }: WorkingHoursFormP
     <Screen
       title={t('workingHours.title')}
       toolbar={isOnboarding && <OnboardingProgress step="hours" />}
-      footer={
-        <>
-          <Notice message={form.submitError} />
-          <Button
-            label={t(isOnboarding ? 'common.continue' : 'common.save')}
-            isLoading={form.isSubmitting}
-            requiresNetwork
-            onPress={form.submit}
-          />
-        </>
-      }
+      footer={<SubmitButton form={form} label={t(isOnboarding ? 'common.continue' : 'common.save')} />}
     >
       {isSuggestion && (
         <Text variant="bodySmall" color="textSecondary">

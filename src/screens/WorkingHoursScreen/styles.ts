@@ -4,6 +4,7 @@ import { colors, sizes, spacing } from '../../theme';
 
 export const styles = StyleSheet.create({
   card: { paddingHorizontal: spacing.md, paddingVertical: spacing.md, backgroundColor: colors.inset },
+  bufferLabel: { flexGrow: 1, flexBasis: 112 },
   bufferValue: { minWidth: 52 },
   dayCard: { paddingVertical: spacing.xs },
   dayHeader: { minHeight: sizes.button, paddingVertical: spacing.xs },
