@@ -1,6 +1,7 @@
 """What each worker runs beside its requests: the interval jobs, the event listener and the signalled jobs."""
 
 import asyncio
+import gc
 from collections.abc import AsyncIterator, Awaitable, Callable
 from contextlib import asynccontextmanager
 
@@ -40,6 +41,8 @@ async def run_background_tasks(app: FastAPI) -> AsyncIterator[None]:
     ]
     scheduler = create_scheduler(context)
     scheduler.start()
+    # Each full collection would otherwise traverse the imported modules, and pause the worker for 100 ms or more.
+    gc.freeze()
     yield
     scheduler.shutdown()
     for task in tasks:

@@ -86,6 +86,7 @@ def build_profile(state: SeedState, index: int) -> DietitianProfile:
     address = f"{random.choice(STREETS)} No: {random.randint(4, 180)}, Kat {random.randint(1, 5)}"
     return DietitianProfile(
         user_id=state.dietitians[index].id,
+        dietitian_name=state.dietitians[index].full_name,
         bio=f"{row['introduction']}\n\n{METHOD_PARAGRAPHS[index % len(METHOD_PARAGRAPHS)]}",
         specialties=[Specialty(value) for value in row["specialties"].split()],
         city=row["city"],

@@ -4,12 +4,37 @@ from datetime import datetime
 from typing import Protocol
 from uuid import UUID
 
+from sqlalchemy import bindparam
 from sqlmodel import col, delete, func, or_, select, update
 
 from kivam.core.database import Database
 from kivam.models import VerificationAction, VerificationCode
 
 LimitCheck = Callable[[Sequence[VerificationCode]], None]
+
+LOCK_STATEMENT = select(func.pg_advisory_xact_lock(func.hashtextextended(bindparam("lock_key"), 0)))
+RELATED_CODES_STATEMENT = select(VerificationCode).where(
+    or_(VerificationCode.phone_hash == bindparam("phone_hash"), VerificationCode.ip_hash == bindparam("ip_hash"))
+)
+LATEST_SENT_STATEMENT = (
+    select(VerificationCode)
+    .where(VerificationCode.phone_hash == bindparam("phone_hash"), VerificationCode.action == bindparam("action"))
+    .where(col(VerificationCode.is_sent))
+    .order_by(col(VerificationCode.created_at).desc())
+    .limit(1)
+)
+UPDATE_STATEMENT = (
+    update(VerificationCode)
+    .where(col(VerificationCode.id) == bindparam("code_id"))
+    .execution_options(synchronize_session=False)
+)
+MARK_SENT_STATEMENT = UPDATE_STATEMENT.values(is_sent=True)
+COUNT_ATTEMPT_STATEMENT = (
+    UPDATE_STATEMENT.where(col(VerificationCode.attempt_count) < bindparam("max_attempt_count"))
+    .values(attempt_count=VerificationCode.attempt_count + 1)
+    .returning(col(VerificationCode.attempt_count))
+)
+CONSUME_STATEMENT = UPDATE_STATEMENT.where(~col(VerificationCode.is_used)).values(is_used=True)
 
 
 def generate_random_code() -> str:
@@ -44,18 +69,16 @@ class PostgresCodeStore:
     async def reserve_code(self, code: VerificationCode, check_limits: LimitCheck) -> None:
         async with self._database.begin_transaction() as session:
             for lock_key in (code.phone_hash, code.ip_hash):
-                await session.exec(select(func.pg_advisory_xact_lock(func.hashtextextended(lock_key, 0))))
+                await session.exec(LOCK_STATEMENT, params={"lock_key": lock_key})
             related_codes = await session.exec(
-                select(VerificationCode).where(
-                    or_(VerificationCode.phone_hash == code.phone_hash, VerificationCode.ip_hash == code.ip_hash)
-                )
+                RELATED_CODES_STATEMENT, params={"phone_hash": code.phone_hash, "ip_hash": code.ip_hash}
             )
             check_limits(related_codes.all())
             session.add(code)
 
     async def mark_code_sent(self, code_id: UUID) -> None:
         async with self._database.begin_transaction() as session:
-            await session.exec(update(VerificationCode).where(col(VerificationCode.id) == code_id).values(is_sent=True))
+            await session.exec(MARK_SENT_STATEMENT, params={"code_id": code_id})
 
     async def release_code(self, code_id: UUID) -> None:
         async with self._database.begin_transaction() as session:
@@ -63,33 +86,20 @@ class PostgresCodeStore:
 
     async def find_latest_sent_code(self, phone_hash: str, action: VerificationAction) -> VerificationCode | None:
         async with self._database.begin_transaction() as session:
-            codes = await session.exec(
-                select(VerificationCode)
-                .where(VerificationCode.phone_hash == phone_hash, VerificationCode.action == action)
-                .where(col(VerificationCode.is_sent))
-                .order_by(col(VerificationCode.created_at).desc())
-                .limit(1)
-            )
+            codes = await session.exec(LATEST_SENT_STATEMENT, params={"phone_hash": phone_hash, "action": action})
             return codes.first()
 
     async def count_attempt(self, code_id: UUID, max_attempt_count: int) -> int | None:
         async with self._database.begin_transaction() as session:
             result = await session.exec(
-                update(VerificationCode)
-                .where(col(VerificationCode.id) == code_id, col(VerificationCode.attempt_count) < max_attempt_count)
-                .values(attempt_count=VerificationCode.attempt_count + 1)
-                .returning(col(VerificationCode.attempt_count))
+                COUNT_ATTEMPT_STATEMENT, params={"code_id": code_id, "max_attempt_count": max_attempt_count}
             )
             attempt_count: int | None = result.scalar_one_or_none()
             return attempt_count
 
     async def consume_code(self, code_id: UUID) -> bool:
         async with self._database.begin_transaction() as session:
-            result = await session.exec(
-                update(VerificationCode)
-                .where(col(VerificationCode.id) == code_id, ~col(VerificationCode.is_used))
-                .values(is_used=True)
-            )
+            result = await session.exec(CONSUME_STATEMENT, params={"code_id": code_id})
             return result.rowcount == 1
 
     async def delete_codes(self, created_before: datetime) -> None:

@@ -46,7 +46,6 @@ def build_base_statement(role: Role) -> AppointmentSelect:
     columns: list[Any] = [
         Appointment,
         other_party,
-        Review,
         DietitianProfile.city,
         DietitianProfile.district,
         DietitianProfile.clinic_address,
@@ -55,15 +54,17 @@ def build_base_statement(role: Role) -> AppointmentSelect:
         PAIR_RECORD.c.has_confirmed_booking,
         IS_ROOM_READY.label("is_room_ready"),
     ]
-    return (
+    statement: AppointmentSelect = (
         Select(*columns)
         .select_from(Appointment)
         .join(other_party, col(other_party.id) == other_party_id)
         .outerjoin(DietitianProfile, col(DietitianProfile.user_id) == Appointment.dietitian_id)
-        .outerjoin(Review, col(Review.appointment_id) == Appointment.id)
         .outerjoin(PAIR_RECORD, true())
         .where(PARTY_COLUMNS[role] == bindparam("viewer_id"))
     )
+    if role is Role.DIETITIAN:
+        return statement
+    return statement.add_columns(Review).outerjoin(Review, col(Review.appointment_id) == Appointment.id)
 
 
 BASE_STATEMENTS = {role: build_base_statement(role) for role in Role}

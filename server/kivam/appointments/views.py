@@ -72,5 +72,8 @@ def build_appointment_read(row: AppointmentRow, *, viewer: User, now: datetime) 
             "review": row.Review if is_client else None,
             "allowed_actions": [window.action for window in action_windows if window.is_open_at(now)],
             "action_windows": action_windows,
-        }
+        },
+        # Trying each camelCase alias on the two users first would take a third of this function's time.
+        by_alias=False,
+        by_name=True,
     )

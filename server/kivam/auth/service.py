@@ -16,7 +16,7 @@ from kivam.models import DietitianProfile, Role, User, VerificationAction
 
 USER_STATEMENT = select(User).where(User.phone == bindparam("phone"))
 # The lock orders a sign-in with a phone change or a deletion, so that no new session escapes their revocation.
-LOCK_USER_STATEMENT = USER_STATEMENT.with_for_update(read=True, key_share=True)
+LOCK_USER_STATEMENT = USER_STATEMENT.with_for_update(read=True)
 
 
 async def find_user_by_phone(session: AsyncSession, phone: str) -> User | None:
@@ -63,5 +63,5 @@ async def register_user(session: AsyncSession, *, verified_phone: str, data: Use
     await session.exec(insert(User).values(new_user.model_dump(exclude_none=True)).on_conflict_do_nothing())
     user = (await session.exec(LOCK_USER_STATEMENT, params={"phone": verified_phone})).one()
     if user.id == new_user.id and user.role is Role.DIETITIAN:
-        session.add(DietitianProfile(user_id=user.id))
+        session.add(DietitianProfile(user_id=user.id, dietitian_name=user.full_name))
     return user

@@ -1,6 +1,8 @@
 from datetime import datetime, timedelta
 
+from sqlalchemy import bindparam
 from sqlalchemy.dialects.postgresql import insert
+from sqlmodel import select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from kivam.auth.sessions import Principal
@@ -11,6 +13,15 @@ from kivam.core.settings import Settings
 from kivam.models import Verification, VerificationAction
 
 VERIFICATION_LIFETIME = timedelta(minutes=10)
+
+INSERT_STATEMENT = insert(Verification).execution_options(dml_strategy="raw")
+UPSERT_STATEMENT = INSERT_STATEMENT.on_conflict_do_update(
+    index_elements=["session_id", "action"],
+    set_={name: INSERT_STATEMENT.excluded[name] for name in ("phone_hash", "verified_at")},
+)
+VERIFICATION_STATEMENT = select(Verification).where(
+    Verification.session_id == bindparam("session_id"), Verification.action == bindparam("action")
+)
 
 
 async def record_verification(
@@ -23,11 +34,7 @@ async def record_verification(
     now: datetime,
 ) -> None:
     values = {"phone_hash": compute_keyed_hash(settings, phone), "verified_at": now}
-    await session.exec(
-        insert(Verification)
-        .values(session_id=principal.session_id, action=action, **values)
-        .on_conflict_do_update(index_elements=["session_id", "action"], set_=values)
-    )
+    await session.exec(UPSERT_STATEMENT, params={"session_id": principal.session_id, "action": action, **values})
 
 
 async def require_verification(
@@ -39,7 +46,8 @@ async def require_verification(
     phone_hash: str | None = None,
 ) -> None:
     """Raise unless this session recently verified `action`, and did so for `phone_hash` when that is given."""
-    verification = await session.get(Verification, (principal.session_id, action))
+    parameters = {"session_id": principal.session_id, "action": action}
+    verification = (await session.exec(VERIFICATION_STATEMENT, params=parameters)).first()
     if (
         verification is None
         or now >= verification.verified_at + VERIFICATION_LIFETIME

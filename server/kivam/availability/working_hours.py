@@ -2,6 +2,7 @@ from collections.abc import Sequence
 from datetime import date
 from uuid import UUID
 
+from sqlalchemy import bindparam
 from sqlmodel import col, delete, insert, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
@@ -12,15 +13,16 @@ from kivam.core.error_codes import ErrorCode
 from kivam.core.errors import ApiError
 from kivam.models import DietitianProfile, WorkingHours
 
+WEEKLY_HOURS_STATEMENT = (
+    select(DietitianProfile.slot_minutes, DietitianProfile.buffer_minutes, WorkingHours)
+    .outerjoin(WorkingHours)
+    .where(DietitianProfile.user_id == bindparam("dietitian_id"))
+    .order_by(col(WorkingHours.weekday), col(WorkingHours.start))
+)
+
 
 async def load_weekly_hours(session: AsyncSession, *, dietitian_id: UUID) -> WeeklyHours:
-    statement = (
-        select(DietitianProfile.slot_minutes, DietitianProfile.buffer_minutes, WorkingHours)
-        .outerjoin(WorkingHours)
-        .where(DietitianProfile.user_id == dietitian_id)
-        .order_by(col(WorkingHours.weekday), col(WorkingHours.start))
-    )
-    rows = (await session.exec(statement)).all()
+    rows = (await session.exec(WEEKLY_HOURS_STATEMENT, params={"dietitian_id": dietitian_id})).all()
     slot_minutes, buffer_minutes, _ = rows[0]
     ranges = [working_range for _, _, working_range in rows if working_range is not None]
     return WeeklyHours.model_validate(

@@ -1,6 +1,5 @@
 from decimal import Decimal
 from enum import StrEnum
-from typing import Any
 from uuid import UUID
 
 from sqlalchemy import Index, text
@@ -8,6 +7,7 @@ from sqlalchemy.dialects.postgresql import ARRAY
 from sqlmodel import Field, SQLModel
 
 from kivam.models.base import build_enum_type
+from kivam.models.users import NAME_TYPE, build_search_column
 
 
 class Mode(StrEnum):
@@ -43,16 +43,18 @@ OFFERED_PRICE_SQL = {
 }
 """A profile keeps the price of a mode that it no longer offers."""
 LOWEST_PRICE_SQL = f"LEAST({', '.join(OFFERED_PRICE_SQL.values())})"
+SEARCH_COLUMNS = ["search_name", "city", "modes", "specialties", "rating_avg", "price_online", "price_in_person"]
 
 
-def build_search_index(name: str, sort_expression: str, **options: Any) -> Index:
+def build_search_index(name: str, sort_expression: str) -> Index:
+    """It includes every column that a filter or a sort reads, so that paging and counting read no bio."""
     return Index(
         f"ix_dietitian_profiles_{name}",
         text(f"({sort_expression})"),
         "rating_count",
         "user_id",
         postgresql_where=text("published"),
-        **options,
+        postgresql_include=SEARCH_COLUMNS,
     )
 
 
@@ -61,16 +63,16 @@ class DietitianProfile(SQLModel, table=True):
 
     __tablename__ = "dietitian_profiles"
     __table_args__ = (
-        # Includes every filter column, so that counting the matches reads no bio.
-        build_search_index(
-            "rating", SORT_RATING_SQL, postgresql_include=["city", "modes", "specialties", "rating_avg"]
-        ),
+        build_search_index("rating", SORT_RATING_SQL),
         build_search_index("lowest_price", LOWEST_PRICE_SQL),
         *(build_search_index(f"price_{mode}", expression) for mode, expression in OFFERED_PRICE_SQL.items()),
         Index(None, "city"),
     )
 
     user_id: UUID = Field(foreign_key="users.id", primary_key=True)
+    dietitian_name: str = Field(sa_type=NAME_TYPE)
+    """A copy of the user's `full_name`, so that the search indexes cover the name filter."""
+    search_name: str | None = Field(default=None, sa_column=build_search_column("dietitian_name"))
     bio: str = ""
     specialties: list[Specialty] = Field(default_factory=list, sa_type=ARRAY(build_enum_type(Specialty)))
     city: str | None = None

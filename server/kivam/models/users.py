@@ -1,7 +1,7 @@
 from datetime import datetime
 from enum import StrEnum
 
-from sqlalchemy import Column, Computed, Index, String
+from sqlalchemy import Column, Computed, String
 from sqlmodel import Field
 
 from kivam.models.base import Entity, build_enum_type
@@ -32,13 +32,10 @@ class User(Entity, table=True):
     """A deleted user keeps the row, with no phone and an empty name, so that appointments still refer to it."""
 
     __tablename__ = "users"
-    # Searching dietitians by name then reads no client's row.
-    __table_args__ = (Index(None, "role", postgresql_include=["id", "search_name"]),)
 
     phone: str | None = Field(unique=True)
     role: Role = Field(sa_type=build_enum_type(Role))
     full_name: str = Field(sa_type=NAME_TYPE)
-    search_name: str | None = Field(default=None, sa_column=build_search_column("full_name"))
     photo_name: str | None = None
     locale: Locale = Field(default=Locale.TR, sa_type=build_enum_type(Locale))
     accepted_terms_at: datetime

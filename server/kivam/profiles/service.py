@@ -37,7 +37,7 @@ async def replace_profile(session: AsyncSession, *, user: User, data: ProfileUpd
 
 
 async def rename_user(session: AsyncSession, *, user: User, full_name: str) -> None:
-    """A license is verified for a name, so a new name clears `license_verified`. Records copy a client's name."""
+    """Update the name's copies too. A license is verified for a name, so a new name clears `license_verified`."""
     if full_name == user.full_name:
         return
     await lock_active_user(session, user)
@@ -48,7 +48,9 @@ async def rename_user(session: AsyncSession, *, user: User, full_name: str) -> N
         )
     else:
         await session.exec(
-            update(DietitianProfile).where(col(DietitianProfile.user_id) == user.id).values(license_verified=False)
+            update(DietitianProfile)
+            .where(col(DietitianProfile.user_id) == user.id)
+            .values(dietitian_name=full_name, license_verified=False)
         )
 
 

@@ -29,6 +29,11 @@ VISIBLE_STATEMENTS = {
         Program.client_id == bindparam("viewer_id"), Program.status == ProgramStatus.ASSIGNED
     ),
 }
+# The share lock keeps a concurrent save from committing between the reads of the program and its meals.
+DETAIL_STATEMENTS = {
+    role: statement.where(Program.id == bindparam("program_id")).with_for_update(read=True, of=Program)
+    for role, statement in VISIBLE_STATEMENTS.items()
+}
 PDF_TIME_STATEMENT = select(StoredPdf.created_at).where(StoredPdf.program_id == bindparam("program_id"))
 LATEST_FIRST_KEYSET = Keyset(col(Program.start_date), col(Program.id), key_type=tuple[date, UUID], is_descending=True)
 
@@ -65,9 +70,8 @@ async def read_program(
     session: AsyncSession, *, viewer: User, program_id: UUID, meals: MealsByDayIndex | None = None
 ) -> ProgramRead:
     """A caller that has just written `meals` passes them, which saves decrypting them again."""
-    # The share lock keeps a concurrent save from committing between the reads of the program and its meals.
-    statement = VISIBLE_STATEMENTS[viewer.role].where(Program.id == program_id).with_for_update(read=True, of=Program)
-    row = (await session.exec(statement, params={"viewer_id": viewer.id})).first()
+    parameters = {"viewer_id": viewer.id, "program_id": program_id}
+    row = (await session.exec(DETAIL_STATEMENTS[viewer.role], params=parameters)).first()
     if row is None:
         raise NotFoundError("program", program_id)
     program, other_party, record_id = row

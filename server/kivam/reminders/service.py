@@ -12,7 +12,8 @@ from kivam.reminders.schemas import MAX_LOCAL_REMINDER_COUNT
 LEAD_TIMES = {ReminderKind.H24: timedelta(hours=24), ReminderKind.H1: timedelta(hours=1)}
 NOTIFICATION_KINDS = {ReminderKind.H24: NotificationKind.REMINDER_H24, ReminderKind.H1: NotificationKind.REMINDER_H1}
 
-INSERT_STATEMENT = insert(Reminder).execution_options(dml_strategy="raw")
+# With RETURNING, SQLAlchemy sends the rows in one INSERT instead of one each.
+INSERT_STATEMENT = insert(Reminder).returning(col(Reminder.id)).execution_options(dml_strategy="raw")
 DELETE_STATEMENT = (
     delete(Reminder)
     .where(col(Reminder.appointment_id) == bindparam("appointment_id"))

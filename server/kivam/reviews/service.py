@@ -1,7 +1,7 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import case
+from sqlalchemy import bindparam, case
 from sqlmodel import col, func, select, update
 from sqlmodel.ext.asyncio.session import AsyncSession
 
@@ -34,6 +34,8 @@ RATING_STATEMENT = (
     .execution_options(synchronize_session=False)
 )
 """Recomputes the rating of every reviewed profile, unless it is narrowed."""
+PROFILE_RATING_STATEMENT = RATING_STATEMENT.where(col(DietitianProfile.user_id) == bindparam("dietitian_id"))
+REVIEW_STATEMENT = select(Review).where(Review.appointment_id == bindparam("appointment_id"))
 
 
 async def save_review(
@@ -42,7 +44,7 @@ async def save_review(
     """The profile's lock serializes its reviews, so that each recomputed rating counts all the earlier ones."""
     await lock_client(session, client.id)
     profile, appointment = await lock_appointment(session, user=client, appointment_id=appointment_id)
-    review = (await session.exec(select(Review).where(Review.appointment_id == appointment_id))).first()
+    review = (await session.exec(REVIEW_STATEMENT, params={"appointment_id": appointment_id})).first()
     window = build_review_window(appointment, review)
     if window is None:
         raise ApiError(ErrorCode.REVIEW_NOT_ALLOWED, f"an appointment in status {appointment.status} takes no review")
@@ -55,4 +57,4 @@ async def save_review(
     else:
         review.stars, review.comment = data.stars, data.comment
     await session.flush()
-    await session.exec(RATING_STATEMENT.where(col(DietitianProfile.user_id) == profile.user_id))
+    await session.exec(PROFILE_RATING_STATEMENT, params={"dietitian_id": profile.user_id})

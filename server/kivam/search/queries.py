@@ -21,7 +21,7 @@ from sqlmodel import col
 from kivam.availability.queries import SCHEDULE_JSON
 from kivam.core.pagination import Keyset
 from kivam.core.people import build_name_filter, remove_title
-from kivam.models import DietitianProfile, Mode, Role, User
+from kivam.models import DietitianProfile, Mode, User
 from kivam.models.profiles import LOWEST_PRICE_SQL, OFFERED_PRICE_SQL, SORT_RATING_SQL
 from kivam.search.schemas import DietitianQuery, DietitianSort
 
@@ -64,10 +64,7 @@ def build_search_conditions(query: DietitianQuery) -> list[ColumnElement[bool]]:
     if query.min_rating:
         conditions.append(col(DietitianProfile.rating_avg) >= Decimal(str(query.min_rating)))
     if name_query := remove_title(query.name_query or "").strip():
-        matching_ids = select(col(User.id)).where(
-            col(User.role) == Role.DIETITIAN, build_name_filter(col(User.search_name), name_query)
-        )
-        conditions.append(col(DietitianProfile.user_id).in_(matching_ids.correlate(None)))
+        conditions.append(build_name_filter(col(DietitianProfile.search_name), name_query))
     return conditions
 
 

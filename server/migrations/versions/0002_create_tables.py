@@ -7,6 +7,9 @@ from sqlalchemy.dialects import postgresql
 revision = "0002"
 down_revision = "0001"
 
+ONLINE_PRICE = "CASE WHEN 'online' = ANY (modes) THEN price_online END"
+IN_PERSON_PRICE = "CASE WHEN 'in_person' = ANY (modes) THEN price_in_person END"
+
 
 def upgrade() -> None:
     op.create_table(
@@ -219,9 +222,7 @@ def upgrade() -> None:
         "ix_dietitian_profiles_lowest_price",
         "dietitian_profiles",
         [
-            sa.literal_column(
-                "(LEAST(\nCASE\n WHEN 'online'::text = ANY (modes::text[]) THEN price_online\n ELSE NULL::integer\nEND, \nCASE\n WHEN 'in_person'::text = ANY (modes::text[]) THEN price_in_person\n ELSE NULL::integer\nEND))"
-            ),
+            sa.literal_column(f"(LEAST({ONLINE_PRICE}, {IN_PERSON_PRICE}))"),
             "rating_count",
             "user_id",
         ],
@@ -241,9 +242,7 @@ def upgrade() -> None:
         "ix_dietitian_profiles_price_in_person",
         "dietitian_profiles",
         [
-            sa.literal_column(
-                "(\nCASE\n WHEN 'in_person'::text = ANY (modes::text[]) THEN price_in_person\n ELSE NULL::integer\nEND)"
-            ),
+            sa.literal_column(f"({IN_PERSON_PRICE})"),
             "rating_count",
             "user_id",
         ],
@@ -263,9 +262,7 @@ def upgrade() -> None:
         "ix_dietitian_profiles_price_online",
         "dietitian_profiles",
         [
-            sa.literal_column(
-                "(\nCASE\n WHEN 'online'::text = ANY (modes::text[]) THEN price_online\n ELSE NULL::integer\nEND)"
-            ),
+            sa.literal_column(f"({ONLINE_PRICE})"),
             "rating_count",
             "user_id",
         ],

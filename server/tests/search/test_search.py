@@ -70,6 +70,12 @@ async def test_name_query_matches_as_people_type_it(factory, search_names, name_
     assert await search_names(nameQuery=name_query) == expected_names
 
 
+async def test_name_query_matches_the_new_name_after_a_rename(dietitian_api, search_names):
+    await dietitian_api.patch("/users/me", json={"fullName": "Elif Işık"})
+
+    assert await search_names(nameQuery="isik") == ["Elif Işık"]
+
+
 async def test_default_order_is_by_rating_then_review_count_with_new_profiles_last(factory, search_names):
     await factory.make_dietitian("New", rating_count=2)
     await factory.make_dietitian("Few reviews", rating_avg=Decimal("4.9"), rating_count=3)

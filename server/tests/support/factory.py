@@ -59,7 +59,7 @@ class Factory:
             "slot_minutes": 60,
             "published": True,
         }
-        await self.save_row(DietitianProfile(user_id=user.id, **defaults | profile_fields))
+        await self.save_row(DietitianProfile(user_id=user.id, dietitian_name=full_name, **defaults | profile_fields))
         async with self.database.begin_transaction() as session:
             session.add_all(
                 WorkingHours(

@@ -1,4 +1,5 @@
 import pytest
+from sqlalchemy import func
 
 from kivam.core.encryption import decrypt_bytes
 from kivam.models import DietitianProfile, Notification, Review, Role, User, VerificationAction
@@ -46,7 +47,7 @@ async def test_history_covers_every_table(sign_in, client, database):
 
 
 async def test_no_table_or_file_keeps_the_name_or_phone(delete_account, dump_stored_data, factory, user):
-    [search_name] = await factory.find_rows(User.search_name, User.id == user.id)
+    [search_name] = await factory.find_rows(func.fold_search_text(User.full_name), User.id == user.id)
     await delete_account(user)
 
     stored_data = (await dump_stored_data()).lower()
