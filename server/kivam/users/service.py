@@ -32,13 +32,14 @@ async def replace_phone(
     await lock_active_user(session, user)
     await require_verification(session, principal=principal, action=VerificationAction.CHANGE_PHONE, now=now)
     await require_new_phone_verification(session, settings, principal=principal, phone=phone, now=now)
+    # Revoking locks reminders. A cancellation locks them before it notifies the user, which a new `phone` blocks.
+    await revoke_sessions(session, col(UserSession.user_id) == user.id, col(UserSession.id) != principal.session_id)
     user.phone = phone
     try:
         await session.flush()
     except IntegrityError:
         # The driver's error quotes the phone number, so it is not chained.
         raise build_phone_error(ErrorCode.PHONE_TAKEN, "phone belongs to another account") from None
-    await revoke_sessions(session, col(UserSession.user_id) == user.id, col(UserSession.id) != principal.session_id)
 
 
 async def require_new_phone_verification(

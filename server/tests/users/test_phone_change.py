@@ -1,7 +1,10 @@
 import pytest
 
 from dev.fakes.code_store import FIXED_CODE
-from kivam.models import User, VerificationAction
+from kivam.core.locks import lock_active_user
+from kivam.models import Reminder, User, VerificationAction
+from kivam.notifications.service import create_notification
+from kivam.reminders.service import remove_reminders
 from tests.support.locks import start_blocked_request
 from tests.users.phone_verification import verify_phone
 
@@ -90,8 +93,43 @@ async def test_sign_in_with_the_old_number_during_the_change_gets_no_session(api
     request = api.post("/auth/verify", json={"phone": client.phone, "code": FIXED_CODE})
 
     async with database.begin_transaction() as session:
-        (await session.get(User, client.id)).phone = NEW_PHONE
-        await session.flush()
+        user = await session.get(User, client.id)
+        await lock_active_user(session, user)
         verification = await start_blocked_request(session, request)
+        user.phone = NEW_PHONE
 
     assert (await verification).json()["user"] is None
+
+
+async def test_change_does_not_deadlock_with_a_cancellation(
+    verified_api, client_api, factory, database, client, dietitian, clock
+):
+    appointment = await factory.make_appointment(client, dietitian)
+    reminder = await factory.save_row(
+        Reminder(appointment_id=appointment.id, user_id=client.id, kind="h1", send_at=appointment.start)
+    )
+    await client_api.put("/reminders/local", json={"ids": [str(reminder.id)]})
+
+    async with database.begin_transaction() as session:
+        await remove_reminders(session, appointment_id=appointment.id)
+        change = await start_blocked_request(session, change_phone(verified_api))
+        await create_notification(
+            session, user_id=client.id, kind="appointment_cancelled", appointment_id=appointment.id, now=clock.now
+        )
+
+    assert (await change).status_code == 200
+
+
+async def test_repeated_verification_replaces_the_new_number(verified_api):
+    await verify_phone(verified_api, "+905321112233", "confirm_new_phone")
+
+    assert (await change_phone(verified_api, "+905321112233")).status_code == 200
+
+
+async def test_expired_verifications_can_be_renewed(verified_api, client, clock):
+    clock.advance_time(minutes=10)
+
+    await verify_phone(verified_api, client.phone, "change_phone")
+    await verify_phone(verified_api, NEW_PHONE, "confirm_new_phone")
+
+    assert (await change_phone(verified_api)).status_code == 200
