@@ -53,6 +53,7 @@ def build_base_statement(role: Role) -> AppointmentSelect:
         PAIR_RECORD.c.id.label("record_id"),
         PAIR_RECORD.c.has_confirmed_booking,
         IS_ROOM_READY.label("is_room_ready"),
+        *([Review] if role is Role.CLIENT else []),
     ]
     statement: AppointmentSelect = (
         Select(*columns)
@@ -64,7 +65,7 @@ def build_base_statement(role: Role) -> AppointmentSelect:
     )
     if role is Role.DIETITIAN:
         return statement
-    return statement.add_columns(Review).outerjoin(Review, col(Review.appointment_id) == Appointment.id)
+    return statement.outerjoin(Review, col(Review.appointment_id) == Appointment.id)
 
 
 BASE_STATEMENTS = {role: build_base_statement(role) for role in Role}
