@@ -50,7 +50,7 @@ export function AppointmentList({ period }: { period: Schema<'AppointmentPeriod'
 
   // With nothing booked, the last session leads to rating it and to booking again.
   const lastSessionSection = query.data?.items.length === 0 && lastSession && (
-    <View style={layout.stackTight}>
+    <View style={layout.stack}>
       <SectionHeader title={t('appointments.list.lastSession')} />
       {renderAppointment(lastSession)}
     </View>
