@@ -1,3 +1,4 @@
+const { readFileSync } = require('node:fs');
 const path = require('node:path');
 const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
 
@@ -6,8 +7,8 @@ const createDirectoryPattern = (name) => new RegExp(`^${escapeRegExp(path.join(_
 
 /** @type {import('@react-native/metro-config').MetroConfig} */
 const config = {
-  // Babel inlines API_URL, so cached modules are valid for one value only.
-  cacheVersion: `API_URL=${process.env.API_URL}`,
+  // Cached modules depend on the inlined API_URL and on Babel's configuration, and Metro tracks neither.
+  cacheVersion: `${process.env.API_URL} ${readFileSync(path.join(__dirname, 'babel.config.js'), 'utf8')}`,
   resolver: { blockList: ['server', 'build', 'screenshots', 'test-results'].map(createDirectoryPattern) },
 };
 
