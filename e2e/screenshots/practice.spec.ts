@@ -150,6 +150,9 @@ test('onboarding', async ({ page, openApp, capture }) => {
   await capture('onboarding-hours');
   await page.getByRole('button', { name: 'Continue' }).last().click();
   await capture('onboarding-incomplete');
+  await page.getByRole('button', { name: 'Preview as a client' }).last().click();
+  await capture('profile-preview-empty');
+  await page.getByRole('button', { name: 'Back' }).last().click();
   await pressButton(page, 'Complete profile');
   await fillProfile(page);
   await pressButton(page, 'Continue');

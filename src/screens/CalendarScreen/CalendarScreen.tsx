@@ -8,13 +8,14 @@ import { useCalendarWeek } from '../../api/calendar';
 import { Fab, IconButton, ListGroup, ListRow, Screen } from '../../components';
 import { useRefetchOnFocus } from '../../hooks';
 import type { ScreenProps } from '../../navigation';
-import { formatDateRange, shiftDateKey, toDateKey } from '../../utils';
+import { shiftDateKey, toDateKey } from '../../utils';
 import { getDefaultBlockStart } from './blockValues';
 import { CalendarSheets, type CalendarSheet } from './CalendarSheets';
 import { styles } from './styles';
 import { WeekBody } from './WeekBody';
 import { WeekHeader } from './WeekHeader';
 import { getWeekStart, splitIntoDays } from './weekLayout';
+import { WeekStepper } from './WeekStepper';
 import { WeekSwipeArea } from './WeekSwipeArea';
 
 const EMPTY_WEEK = { appointments: [], blocks: [], workingRanges: [] };
@@ -36,13 +37,7 @@ export function CalendarScreen({ navigation }: ScreenProps<'Calendar'>) {
 
   return (
     <Screen
-      title={formatDateRange(weekStart, shiftDateKey(weekStart, daysInWeek - 1))}
-      actions={
-        <>
-          <IconButton icon="chevron-left" label={t('calendar.previousWeek')} onPress={() => shiftWeek(-1)} />
-          <IconButton icon="chevron-right" label={t('calendar.nextWeek')} onPress={() => shiftWeek(1)} />
-        </>
-      }
+      header={<WeekStepper weekStart={weekStart} onShift={shiftWeek} />}
       toolbar={
         query.data?.workingRanges.length === 0 && (
           <ListGroup>

@@ -11,11 +11,13 @@ export const styles = StyleSheet.create({
   summaryRow: { minHeight: sizes.touchTarget, paddingVertical: spacing.sm },
   footerButton: { flexGrow: 1, flexShrink: 1 },
   listHeader: { marginBottom: spacing.md },
+  scrollContent: { flexGrow: 1 },
   joinedRows: { flexGrow: 1, gap: 0 },
   progressCard: { gap: spacing.xs, paddingTop: spacing.md },
   spread: { justifyContent: 'space-between' },
   measurementRow: {
     flexWrap: 'wrap',
+    alignContent: 'center',
     justifyContent: 'flex-end',
     rowGap: 0,
     minHeight: 48,
