@@ -38,6 +38,16 @@ test('one tap confirms a request and removes it', async () => {
   expect(await screen.findByText('No pending requests')).toBeOnTheScreen();
 });
 
+test('a confirmation names the start that is on screen', async () => {
+  server.onPost(`${APPOINTMENT_URL}/confirm`).reply(200, createConfirmedSession());
+  await renderRequests();
+
+  await pressButton('Confirm');
+
+  await screen.findByText('Appointment confirmed');
+  expect(getRequestBodies('post', `${APPOINTMENT_URL}/confirm`)).toEqual([{ start: createRequest().start }]);
+});
+
 test.each([
   ['Decline request', 1],
   ['Cancel', 0],

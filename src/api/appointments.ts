@@ -86,9 +86,12 @@ export function useBookAppointment() {
   });
 }
 
-export function useChangeStatus(appointmentId: string) {
+export function useChangeStatus({ id, start }: Appointment) {
+  const path = { appointment_id: id };
   return useAppointmentMutation((action: StatusAction) =>
-    api.post(STATUS_ACTION_PATHS[action], { path: { appointment_id: appointmentId } }),
+    action === 'confirm'
+      ? api.post(STATUS_ACTION_PATHS.confirm, { path, body: { start } })
+      : api.post(STATUS_ACTION_PATHS[action], { path }),
   );
 }
 

@@ -11,6 +11,7 @@ from kivam.appointments.schemas import (
     AppointmentQuery,
     AppointmentRead,
     CancelRequest,
+    ConfirmRequest,
     FollowUpCreate,
     RescheduleRequest,
 )
@@ -48,9 +49,16 @@ async def get_appointment(
 
 @router.post("/appointments/{appointment_id}/confirm")
 async def confirm_appointment(
-    appointment_id: UUID, user: CurrentDietitian, session: DatabaseSession, now: Now
+    appointment_id: UUID, user: CurrentDietitian, session: DatabaseSession, now: Now, data: ConfirmRequest | None = None
 ) -> AppointmentRead:
-    return await change_status(session, user=user, appointment_id=appointment_id, action=Action.CONFIRM, now=now)
+    return await change_status(
+        session,
+        user=user,
+        appointment_id=appointment_id,
+        action=Action.CONFIRM,
+        now=now,
+        expected_start=data.start if data else None,
+    )
 
 
 @router.post("/appointments/{appointment_id}/decline")

@@ -26,6 +26,11 @@ class AppointmentCreate(FollowUpCreate):
     note: ShortText | None = None
 
 
+class ConfirmRequest(ApiModel):
+    start: Timestamp | None = None
+    """The start that the dietitian saw. When the client has moved the request since, it is not confirmed."""
+
+
 class CancelRequest(ApiModel):
     reason: ShortText | None = None
     """Required from a dietitian."""

@@ -14,7 +14,8 @@ from kivam.appointments.transitions import TRANSITIONS, AppointmentAction, requi
 from kivam.auth.sessions import Principal
 from kivam.auth.verifications import require_verification
 from kivam.availability.service import lock_profile
-from kivam.core.errors import InvalidFieldError
+from kivam.core.error_codes import ErrorCode
+from kivam.core.errors import ApiError, InvalidFieldError
 from kivam.models import (
     ACTIVE_STATUSES,
     Appointment,
@@ -27,10 +28,18 @@ from kivam.models import (
 
 
 async def change_status(
-    session: AsyncSession, *, user: User, appointment_id: UUID, action: AppointmentAction, now: datetime
+    session: AsyncSession,
+    *,
+    user: User,
+    appointment_id: UUID,
+    action: AppointmentAction,
+    now: datetime,
+    expected_start: datetime | None = None,
 ) -> AppointmentRead:
     _, appointment = await lock_appointment(session, user=user, appointment_id=appointment_id)
     transition = require_transition(appointment, role=user.role, action=action, now=now)
+    if expected_start not in (None, appointment.start):
+        raise ApiError(ErrorCode.INVALID_TRANSITION, f"start is {appointment.start}, not {expected_start}")
     await apply_transition(session, appointment=appointment, transition=transition, actor_role=user.role, now=now)
     return await read_appointment(session, viewer=user, appointment_id=appointment_id, now=now)
 

@@ -46,7 +46,7 @@ DELETED_USER_NAMES = {Locale.TR: "Silinmiş kullanıcı", Locale.EN: "Deleted us
 
 TEMPLATES = {
     NotificationKind.APPOINTMENT_REQUESTED: {
-        Locale.TR: ("Yeni randevu talebi", "{name}, {start} için randevu istedi."),
+        Locale.TR: ("Yeni randevu isteği", "{name}, {start} için randevu istedi."),
         Locale.EN: ("New appointment request", "{name} requested {start}."),
     },
     NotificationKind.APPOINTMENT_CONFIRMED: {

@@ -20,6 +20,20 @@ async def test_reschedule_sets_a_new_time_and_deadline_at_the_booked_price(post_
     assert (moved.response_deadline, moved.price) == (parse_istanbul("2027-03-03 12:00"), 50_000)
 
 
+@pytest.mark.parametrize(
+    ("seen_start", "expected_outcome"),
+    [("2027-03-03 10:00", (409, "invalid_transition")), ("2027-03-10 14:00", (200, "confirmed"))],
+)
+async def test_confirmation_applies_only_to_the_start_that_was_seen(
+    post_action, appointment, seen_start, expected_outcome
+):
+    await post_action("client", "reschedule", appointment, start=format_start("2027-03-10 14:00"))
+
+    response = await post_action("dietitian", "confirm", appointment, start=format_start(seen_start))
+
+    assert get_outcome(response) == expected_outcome
+
+
 async def test_reschedule_releases_the_old_slot(post_action, appointment, factory, sign_in, dietitian):
     other_api = await sign_in(await factory.make_client())
 

@@ -82,7 +82,7 @@ ROUTES = {
     "GET /appointments": Route(BOTH_ROLES),
     "POST /appointments": Route(CLIENT, SLOT | {"dietitianId": "{dietitian_id}", "note": "Merhaba"}),
     "GET /appointments/{appointment_id}": Route(BOTH_ROLES),
-    "POST /appointments/{appointment_id}/confirm": Route(DIETITIAN),
+    "POST /appointments/{appointment_id}/confirm": Route(DIETITIAN, {"start": "2027-03-03T10:00:00+03:00"}),
     "POST /appointments/{appointment_id}/decline": Route(DIETITIAN),
     "POST /appointments/{appointment_id}/complete": Route(DIETITIAN),
     "POST /appointments/{appointment_id}/no-show": Route(DIETITIAN),

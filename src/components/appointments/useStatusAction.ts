@@ -13,7 +13,7 @@ export function useStatusAction(appointment: Appointment, onSettled?: () => void
   const confirm = useConfirm();
   const { showMessage, showError } = useSnackbar();
   const requestNotificationPermission = useRequestNotificationPermission();
-  const mutation = useChangeStatus(appointment.id);
+  const mutation = useChangeStatus(appointment);
   const textValues = { name: formatOtherPartyName(appointment, 'dietitian'), price: formatMoney(appointment.price) };
 
   function confirmAction(action: Exclude<StatusAction, 'confirm'>) {
