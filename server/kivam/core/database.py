@@ -5,6 +5,7 @@ from sqlalchemy import URL, make_url
 from sqlalchemy.ext.asyncio import async_sessionmaker, create_async_engine
 from sqlmodel.ext.asyncio.session import AsyncSession
 
+from kivam.core.pool import FairPool
 from kivam.core.settings import Settings
 
 CONNECT_TIMEOUT_SECONDS = 5
@@ -18,6 +19,7 @@ class Database:
     def __init__(self, settings: Settings) -> None:
         self.engine = create_async_engine(
             build_engine_url(settings.database_url),
+            poolclass=FairPool,
             pool_size=settings.database_pool_size,
             max_overflow=0,
             pool_timeout=settings.database_pool_timeout_seconds,
