@@ -6,7 +6,6 @@ from typing import Any
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, and_, bindparam, true
-from sqlalchemy.orm import aliased
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 from sqlmodel.sql.expression import Select
@@ -41,11 +40,13 @@ PAIR_RECORD = (
 
 def build_base_statement(role: Role) -> AppointmentSelect:
     """Select the rows that `build_appointment_read` takes, for the user in the parameter `viewer_id`."""
-    other_party = aliased(User, name="other_party")
     other_party_id = PARTY_COLUMNS[Role.DIETITIAN if role is Role.CLIENT else Role.CLIENT]
     columns: list[Any] = [
         Appointment,
-        other_party,
+        other_party_id.label("other_party_id"),
+        User.full_name,
+        User.photo_name,
+        col(User.deleted_at).is_not(None).label("is_other_party_deleted"),
         DietitianProfile.city,
         DietitianProfile.district,
         DietitianProfile.clinic_address,
@@ -58,7 +59,7 @@ def build_base_statement(role: Role) -> AppointmentSelect:
     statement: AppointmentSelect = (
         Select(*columns)
         .select_from(Appointment)
-        .join(other_party, col(other_party.id) == other_party_id)
+        .join(User, col(User.id) == other_party_id)
         .outerjoin(DietitianProfile, col(DietitianProfile.user_id) == Appointment.dietitian_id)
         .outerjoin(PAIR_RECORD, true())
         .where(PARTY_COLUMNS[role] == bindparam("viewer_id"))

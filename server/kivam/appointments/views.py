@@ -8,6 +8,7 @@ from sqlalchemy import Row
 from kivam.appointments.schemas import AppointmentRead
 from kivam.appointments.transitions import ActionWindow, AppointmentAction, get_cancel_deadline, list_transition_windows
 from kivam.models import ACTIVE_STATUSES, Appointment, AppointmentStatus, Mode, Review, Role, User
+from kivam.models.users import build_photo_url
 from kivam.rooms.service import get_join_window
 
 AppointmentRow = Row[*tuple[Any, ...]]
@@ -26,7 +27,7 @@ def build_review_window(appointment: Appointment, review: Review | None) -> Acti
 def list_action_windows(row: AppointmentRow, role: Role) -> list[ActionWindow]:
     appointment: Appointment = row.Appointment
     windows = list_transition_windows(appointment, role)
-    if row.other_party.is_deleted:
+    if row.is_other_party_deleted:
         return windows
     if role is Role.DIETITIAN:
         if row.has_confirmed_booking:
@@ -48,6 +49,12 @@ def build_appointment_read(row: AppointmentRow, *, viewer: User, now: datetime) 
     )
     join_opens_at, join_closes_at = get_join_window(appointment) or (None, None)
     action_windows = list_action_windows(row, viewer.role)
+    other_party = {
+        "id": row.other_party_id,
+        "full_name": row.full_name,
+        "photo_url": build_photo_url(row.photo_name),
+        "is_deleted": row.is_other_party_deleted,
+    }
     return AppointmentRead.model_validate(
         {
             "id": appointment.id,
@@ -58,8 +65,8 @@ def build_appointment_read(row: AppointmentRow, *, viewer: User, now: datetime) 
             "price": appointment.price,
             "note": appointment.note,
             "cancel_reason": appointment.cancel_reason,
-            "client": viewer if is_client else row.other_party,
-            "dietitian": row.other_party if is_client else viewer,
+            "client": viewer if is_client else other_party,
+            "dietitian": other_party if is_client else viewer,
             "city": row.city,
             "district": row.district,
             "clinic_address": row.clinic_address if is_address_visible else None,
@@ -73,7 +80,7 @@ def build_appointment_read(row: AppointmentRow, *, viewer: User, now: datetime) 
             "allowed_actions": [window.action for window in action_windows if window.is_open_at(now)],
             "action_windows": action_windows,
         },
-        # Trying each camelCase alias on the two users first would take a third of this function's time.
+        # Otherwise each camelCase alias is tried on `viewer` first, and its failed attribute lookups are slow.
         by_alias=False,
         by_name=True,
     )

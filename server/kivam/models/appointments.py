@@ -34,7 +34,8 @@ class Appointment(Entity, table=True):
         # One user's rows are scattered over the table, so the indexes include what schedules and counts read.
         Index(None, "dietitian_id", "start", "id", postgresql_include=["end", "status"]),
         Index(None, "dietitian_id", "status", "start", "id", postgresql_include=["end", "response_deadline"]),
-        Index(None, "client_id", "start", "id", postgresql_include=["end", "status", "dietitian_id"]),
+        # With `dietitian_id` as a key, the list of one client record reads none of the practice's indexes.
+        Index(None, "client_id", "start", "id", "dietitian_id", postgresql_include=["end", "status"]),
         Index(None, "response_deadline", postgresql_where=text("status = 'pending'")),
         ExcludeConstraint(
             ("dietitian_id", "="),

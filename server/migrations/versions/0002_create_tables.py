@@ -100,11 +100,11 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_appointments")),
     )
     op.create_index(
-        op.f("ix_appointments_client_id_start_id"),
+        op.f("ix_appointments_client_id_start_id_dietitian_id"),
         "appointments",
-        ["client_id", "start", "id"],
+        ["client_id", "start", "id", "dietitian_id"],
         unique=False,
-        postgresql_include=["end", "status", "dietitian_id"],
+        postgresql_include=["end", "status"],
     )
     op.create_index(
         op.f("ix_appointments_dietitian_id_start_id"),
@@ -834,9 +834,9 @@ def downgrade() -> None:
         op.f("ix_appointments_dietitian_id_start_id"), table_name="appointments", postgresql_include=["end", "status"]
     )
     op.drop_index(
-        op.f("ix_appointments_client_id_start_id"),
+        op.f("ix_appointments_client_id_start_id_dietitian_id"),
         table_name="appointments",
-        postgresql_include=["end", "status", "dietitian_id"],
+        postgresql_include=["end", "status"],
     )
     op.drop_table("appointments")
     op.drop_index(op.f("ix_verification_codes_phone_hash"), table_name="verification_codes")
