@@ -28,17 +28,13 @@ class InMemoryCodeStore:
         matching_codes = [code for code in sent_codes if (code.phone_hash, code.action) == (phone_hash, action)]
         return max(matching_codes, key=lambda code: code.created_at, default=None)
 
-    async def count_attempt(self, code_id: UUID, max_attempt_count: int) -> int | None:
+    async def count_attempt(self, code_id: UUID, max_attempt_count: int, *, is_correct: bool) -> int | None:
         code = self.codes[code_id]
-        if code.attempt_count >= max_attempt_count:
+        if code.is_used or code.attempt_count >= max_attempt_count:
             return None
         code.attempt_count += 1
+        code.is_used = is_correct
         return code.attempt_count
-
-    async def consume_code(self, code_id: UUID) -> bool:
-        code = self.codes[code_id]
-        was_unused, code.is_used = not code.is_used, True
-        return was_unused
 
     async def delete_codes(self, created_before: datetime) -> None:
         self.codes = {code.id: code for code in self.codes.values() if code.created_at >= created_before}

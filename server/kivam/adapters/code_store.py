@@ -31,10 +31,10 @@ UPDATE_STATEMENT = (
 MARK_SENT_STATEMENT = UPDATE_STATEMENT.values(is_sent=True)
 COUNT_ATTEMPT_STATEMENT = (
     UPDATE_STATEMENT.where(col(VerificationCode.attempt_count) < bindparam("max_attempt_count"))
-    .values(attempt_count=VerificationCode.attempt_count + 1)
+    .where(~col(VerificationCode.is_used))
+    .values(attempt_count=VerificationCode.attempt_count + 1, is_used=bindparam("is_correct"))
     .returning(col(VerificationCode.attempt_count))
 )
-CONSUME_STATEMENT = UPDATE_STATEMENT.where(~col(VerificationCode.is_used)).values(is_used=True)
 
 
 def generate_random_code() -> str:
@@ -53,11 +53,8 @@ class CodeStore(Protocol):
 
     async def find_latest_sent_code(self, phone_hash: str, action: VerificationAction) -> VerificationCode | None: ...
 
-    async def count_attempt(self, code_id: UUID, max_attempt_count: int) -> int | None:
-        """Return the new attempt count, or None when `max_attempt_count` was already reached."""
-
-    async def consume_code(self, code_id: UUID) -> bool:
-        """Return False when the code was already used."""
+    async def count_attempt(self, code_id: UUID, max_attempt_count: int, *, is_correct: bool) -> int | None:
+        """A correct attempt uses the code. Return the new count, or None when the code is used or has no attempt."""
 
     async def delete_codes(self, created_before: datetime) -> None: ...
 
@@ -89,18 +86,14 @@ class PostgresCodeStore:
             codes = await session.exec(LATEST_SENT_STATEMENT, params={"phone_hash": phone_hash, "action": action})
             return codes.first()
 
-    async def count_attempt(self, code_id: UUID, max_attempt_count: int) -> int | None:
+    async def count_attempt(self, code_id: UUID, max_attempt_count: int, *, is_correct: bool) -> int | None:
         async with self._database.begin_transaction() as session:
             result = await session.exec(
-                COUNT_ATTEMPT_STATEMENT, params={"code_id": code_id, "max_attempt_count": max_attempt_count}
+                COUNT_ATTEMPT_STATEMENT,
+                params={"code_id": code_id, "max_attempt_count": max_attempt_count, "is_correct": is_correct},
             )
             attempt_count: int | None = result.scalar_one_or_none()
             return attempt_count
-
-    async def consume_code(self, code_id: UUID) -> bool:
-        async with self._database.begin_transaction() as session:
-            result = await session.exec(CONSUME_STATEMENT, params={"code_id": code_id})
-            return result.rowcount == 1
 
     async def delete_codes(self, created_before: datetime) -> None:
         async with self._database.begin_transaction() as session:

@@ -45,14 +45,16 @@ async def redeem_code(context: AppContext, *, phone: str, action: VerificationAc
     expired_error = ApiError(ErrorCode.CODE_EXPIRED, f"phone has no unexpired, unused code for action {action}")
     attempts_error = ApiError(ErrorCode.CODE_ATTEMPTS_EXCEEDED, f"all {MAX_ATTEMPT_COUNT} attempts are used")
 
-    stored_code = await code_store.find_latest_sent_code(compute_keyed_hash(settings, phone), action)
+    phone_hash = compute_keyed_hash(settings, phone)
+    stored_code = await code_store.find_latest_sent_code(phone_hash, action)
     now = context.adapters.clock.get_now()
     if stored_code is None or stored_code.is_used or now >= stored_code.created_at + CODE_LIFETIME:
         raise expired_error
-    attempt_count = await code_store.count_attempt(stored_code.id, MAX_ATTEMPT_COUNT)
+    is_correct = hmac.compare_digest(stored_code.code_hash, compute_keyed_hash(settings, phone + code))
+    attempt_count = await code_store.count_attempt(stored_code.id, MAX_ATTEMPT_COUNT, is_correct=is_correct)
     if attempt_count is None:
-        raise attempts_error
-    if not hmac.compare_digest(stored_code.code_hash, compute_keyed_hash(settings, phone + code)):
+        # The error must not depend on `is_correct`. A concurrent request may have used the code.
+        current_code = await code_store.find_latest_sent_code(phone_hash, action)
+        raise expired_error if current_code is None or current_code.is_used else attempts_error
+    if not is_correct:
         raise ApiError(ErrorCode.CODE_INCORRECT, "code is incorrect", attempts_left=MAX_ATTEMPT_COUNT - attempt_count)
-    if not await code_store.consume_code(stored_code.id):
-        raise expired_error
