@@ -8,7 +8,7 @@ const notification = { data: { appointmentId: '7' } };
 const listener = jest.fn();
 let unsubscribe;
 
-async function subscribe() {
+async function registerListener() {
   unsubscribe = subscribeToPresses(listener);
   await new Promise(setImmediate);
 }
@@ -23,7 +23,7 @@ beforeEach(() => {
 afterEach(() => unsubscribe());
 
 test.each(['onForegroundEvent', 'onBackgroundEvent'])('a press from %s reaches the listener', async (methodName) => {
-  await subscribe();
+  await registerListener();
 
   await emitEvent(notifee[methodName], EventType.PRESS);
 
@@ -31,7 +31,7 @@ test.each(['onForegroundEvent', 'onBackgroundEvent'])('a press from %s reaches t
 });
 
 test('a dismissal is ignored', async () => {
-  await subscribe();
+  await registerListener();
 
   await emitEvent(notifee.onForegroundEvent, EventType.DISMISSED);
 
@@ -42,9 +42,9 @@ test('a launch press that arrives as an event and as the initial notification is
   notifee.getInitialNotification.mockResolvedValueOnce({ notification });
   await emitEvent(notifee.onBackgroundEvent, EventType.PRESS);
 
-  await subscribe();
+  await registerListener();
   unsubscribe();
-  await subscribe();
+  await registerListener();
 
   expect(listener.mock.calls).toEqual([[notification.data]]);
 });
@@ -52,7 +52,7 @@ test('a launch press that arrives as an event and as the initial notification is
 test('the initial notification is reported on Android only', async () => {
   notifee.getInitialNotification.mockResolvedValue({ notification });
 
-  await subscribe();
+  await registerListener();
 
   expect(listener.mock.calls).toEqual(Platform.select({ android: [[notification.data]], ios: [] }));
 });

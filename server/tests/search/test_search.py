@@ -1,6 +1,6 @@
 from base64 import urlsafe_b64encode
 from decimal import Decimal
-from uuid import uuid4
+from uuid import UUID
 
 import pytest
 
@@ -139,8 +139,8 @@ async def test_each_card_has_its_own_next_three_free_slots(factory, client, clie
     ("name", "value"),
     [
         ("cursor", "broken"),
-        ("cursor", urlsafe_b64encode(f'["1e999999", 1, "{uuid4()}"]'.encode()).decode()),
-        ("cursor", urlsafe_b64encode(f'["4.5", {2**70}, "{uuid4()}"]'.encode()).decode()),
+        ("cursor", urlsafe_b64encode(f'["1e999999", 1, "{UUID(int=1)}"]'.encode()).decode()),
+        ("cursor", urlsafe_b64encode(f'["4.5", {2**70}, "{UUID(int=1)}"]'.encode()).decode()),
         ("nameQuery", "a\x00b"),
         ("nameQuery", "a" * 101),
         ("minRating", "nan"),
