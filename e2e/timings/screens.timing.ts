@@ -50,7 +50,7 @@ const DIETITIAN_STEPS: Step[] = [
   ['button', /^Working hours/, 'Working Hours'],
 ];
 
-/** Assigns a program of 90 days with 6 meals each to the dietitian's first client, and signs that client in. */
+/** Assigns a program of 90 days with 6 meals each to the dietitian's first client, and returns that client's phone. */
 async function assignLongProgram(api: Api, dietitian: Session) {
   const [{ id: recordId }] = (await api.request('GET', '/records', { user: dietitian })).items;
   const meals = ['08:00', '10:30', '13:00', '16:00', '19:00', '21:30'].map((time) => ({
@@ -68,7 +68,7 @@ async function assignLongProgram(api: Api, dietitian: Session) {
     days,
   };
   await api.request('PUT', `/programs/${recordId}`, { user: dietitian, body });
-  return api.signIn((await api.request('GET', `/records/${recordId}`, { user: dietitian })).phone);
+  return (await api.request('GET', `/records/${recordId}`, { user: dietitian })).phone;
 }
 
 /** Returns the time from the page's navigation start until its first screen has content. */
@@ -98,7 +98,8 @@ function getMedian(runs: Record<string, number>[], screenName: string) {
 
 for (const role of ['client', 'dietitian']) {
   test(`${role} screens`, async ({ page, api, openApp, demoDietitian, forceLoading }) => {
-    const client = await assignLongProgram(api, demoDietitian);
+    const clientPhone = await assignLongProgram(api, demoDietitian);
+    const user = role === 'client' ? await api.signIn(clientPhone) : demoDietitian;
     const measureRun = () =>
       role === 'client'
         ? measureSteps(page, 'Launch to Search', CLIENT_STEPS)
@@ -107,7 +108,7 @@ for (const role of ['client', 'dietitian']) {
     const cachedVisits = [];
 
     for (let run = 0; run < RUN_COUNT; run += 1) {
-      await openApp(page, { user: role === 'client' ? client : demoDietitian });
+      await openApp(page, { user });
       firstVisits.push(await measureRun());
     }
     await page.waitForTimeout(CACHE_WRITE_DELAY_MS);
