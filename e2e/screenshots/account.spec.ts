@@ -47,7 +47,7 @@ test('new user with a long name', async ({ page, api, openApp, capture }) => {
 });
 
 test('ticket from an appointment', async ({ page, api, openApp, capture }) => {
-  const client = await api.signUpClient();
+  const client = await api.signUpClient('Nehir Aksu');
   const dietitian = await createPublishedDietitian(api, { fullName: 'Selin Arslan' });
   await createConfirmedAppointment(api, { client, dietitian, start: '2027-03-02T15:00:00+03:00' });
   await openApp(page, { user: client, locale: 'tr' });

@@ -91,7 +91,7 @@ for (const [name, navigate] of Object.entries(DIETITIAN_VIEWS)) {
 }
 
 test('empty list, then a new booking', async ({ page, api, openApp, capture }) => {
-  await openApp(page, { user: await api.signUpClient(), locale: 'tr' });
+  await openApp(page, { user: await api.signUpClient('Nehir Aksu'), locale: 'tr' });
   await openList(page);
   await expect(page.getByText('Henüz randevunuz yok')).toBeVisible();
   await capture('empty');

@@ -32,7 +32,7 @@ test('dietitian inbox without the permission', async ({ page, openApp, capture, 
 });
 
 test('empty inbox', async ({ page, api, openApp, capture }) => {
-  await openApp(page, { user: await api.signUpClient(), locale: 'tr' });
+  await openApp(page, { user: await api.signUpClient('Nehir Aksu'), locale: 'tr' });
   await openAppointments(page);
   await openInbox(page);
   await capture('inbox-empty');
