@@ -37,7 +37,9 @@ export function AppointmentRow({ appointment, onPress, isDateHidden, title, chil
   return (
     <Card stripeTone={statusTones[status]} onPress={onPress} accessibilityLabel={label} style={layout.row}>
       <View style={[layout.center, styles.leading]}>
-        <Text variant={isDateHidden ? 'bodyStrong' : 'value'}>{isDateHidden ? time : formatDate(start, 'day')}</Text>
+        <Text variant={isDateHidden ? 'bodyStrong' : 'value'} style={styles.digits}>
+          {isDateHidden ? time : formatDate(start, 'day')}
+        </Text>
         {!isDateHidden && (
           <Text variant="small" color="textSecondary" align="center">
             {formatDate(start, 'monthShort')}
@@ -64,6 +66,7 @@ export function AppointmentRow({ appointment, onPress, isDateHidden, title, chil
 }
 
 const styles = StyleSheet.create({
+  digits: { fontVariant: ['tabular-nums'] },
   leading: { minWidth: 40 },
   body: { flex: 1, gap: spacing.sm },
   // On a narrow phone the chip wraps under the text.
