@@ -66,9 +66,11 @@ test('formatWeekday numbers the days from Monday', () => {
 });
 
 test.each([
+  [0.01, '1 dk'],
   [8.5, '9 dk'],
   [120, '2 sa'],
   [135, '2 sa 15 dk'],
+  [24 * 60 + 0.02, '24 sa'],
   [72 * 60, '3 gün'],
 ])('formatDuration writes %d minutes as %s', (minutes, expected) => {
   expect(formatDuration(minutes * 60_000)).toBe(expected);

@@ -1,8 +1,11 @@
 import { i18n } from '../i18n';
 
+// The app's clock can trail the server's slightly, which would round a fresh 24-hour deadline up to "24 sa 1 dk".
+const CLOCK_TOLERANCE_MS = 3000;
+
 /** "9 dk", "2 sa 15 dk" or "3 gün", rounded up to a whole minute. */
 export function formatDuration(durationMs: number): string {
-  const totalMinutes = Math.max(0, Math.ceil(durationMs / 60_000));
+  const totalMinutes = durationMs > 0 ? Math.max(1, Math.ceil((durationMs - CLOCK_TOLERANCE_MS) / 60_000)) : 0;
   const hours = Math.floor(totalMinutes / 60);
   const minutes = totalMinutes % 60;
   if (hours >= 48) {
