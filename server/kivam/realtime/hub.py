@@ -25,9 +25,9 @@ class Subscription:
         try:
             self.messages.put_nowait(message)
         except asyncio.QueueFull:
-            self.close(CloseCode.TRY_AGAIN)
+            self.request_close(CloseCode.TRY_AGAIN)
 
-    def close(self, code: CloseCode) -> None:
+    def request_close(self, code: CloseCode) -> None:
         if not self.close_code.done():
             self.close_code.set_result(code)
 
@@ -40,11 +40,11 @@ class EventHub:
         self.work_signals = {queue: asyncio.Event() for queue in WorkQueue}
         self._subscriptions: defaultdict[UUID, set[Subscription]] = defaultdict(set)
 
-    def subscribe(self, topic_id: UUID, subscription: Subscription) -> None:
+    def add_subscription(self, topic_id: UUID, subscription: Subscription) -> None:
         """`topic_id` is a user id for changes, or a session id for its revocation."""
         self._subscriptions[topic_id].add(subscription)
 
-    def unsubscribe(self, topic_id: UUID, subscription: Subscription) -> None:
+    def remove_subscription(self, topic_id: UUID, subscription: Subscription) -> None:
         self._subscriptions[topic_id].discard(subscription)
         if not self._subscriptions[topic_id]:
             del self._subscriptions[topic_id]
@@ -58,7 +58,7 @@ class EventHub:
                         subscription.queue_message(message)
             case SessionRevoked():
                 for subscription in self._subscriptions.get(event.session_id, ()):
-                    subscription.close(CloseCode.UNAUTHENTICATED)
+                    subscription.request_close(CloseCode.UNAUTHENTICATED)
             case WorkQueued():
                 self.work_signals[event.queue].set()
 
@@ -67,4 +67,4 @@ class EventHub:
         self.is_listening.clear()
         for subscriptions in self._subscriptions.values():
             for subscription in subscriptions:
-                subscription.close(CloseCode.TRY_AGAIN)
+                subscription.request_close(CloseCode.TRY_AGAIN)

@@ -37,8 +37,8 @@ async def open_subscription(websocket: WebSocket, context: AppContext, exit_stac
     subscription.queue_message('{"type":"ready"}')
 
     def subscribe_to(topic_id: UUID) -> None:
-        hub.subscribe(topic_id, subscription)
-        exit_stack.callback(hub.unsubscribe, topic_id, subscription)
+        hub.add_subscription(topic_id, subscription)
+        exit_stack.callback(hub.remove_subscription, topic_id, subscription)
 
     token = Handshake.model_validate_json((await websocket.receive()).get("text") or "").token
     await hub.is_listening.wait()
@@ -60,7 +60,7 @@ async def send_messages(websocket: WebSocket, subscription: Subscription) -> Non
 async def answer_pings(websocket: WebSocket, subscription: Subscription) -> None:
     while (await websocket.receive())["type"] != "websocket.disconnect":
         subscription.queue_message('{"type":"pong"}')
-    subscription.close(CloseCode.TRY_AGAIN)
+    subscription.request_close(CloseCode.TRY_AGAIN)
 
 
 async def serve_socket(websocket: WebSocket, context: AppContext) -> CloseCode:

@@ -8,7 +8,7 @@ EVENT = ResourceChanged(user_ids=[uuid4()], resource="appointment", resource_id=
 
 def create_subscription(hub):
     subscription = Subscription()
-    hub.subscribe(EVENT.user_ids[0], subscription)
+    hub.add_subscription(EVENT.user_ids[0], subscription)
     return subscription
 
 
@@ -27,7 +27,7 @@ async def test_slow_socket_is_closed_without_delaying_the_others():
 async def test_unsubscribed_socket_gets_no_event():
     hub = EventHub()
     subscription = create_subscription(hub)
-    hub.unsubscribe(EVENT.user_ids[0], subscription)
+    hub.remove_subscription(EVENT.user_ids[0], subscription)
 
     hub.dispatch_event(EVENT)
 
